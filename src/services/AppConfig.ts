@@ -1,0 +1,6 @@
+export interface AppConfig {
+  /** Base URL of the API, without a trailing slash. */
+  apiUrl: string;
+  termsUrl: string;
+  privacyUrl: string;
+}
