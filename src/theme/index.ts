@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './hooks';
+export * from './metrics';
+export * from './typography';
