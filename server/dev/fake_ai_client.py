@@ -1,0 +1,95 @@
+import re
+import time
+from collections.abc import Sequence
+from random import Random
+
+from redis import Redis
+
+from dawnleaf.ai.client import (
+    INSIGHT_COUNT,
+    MAX_INSIGHT_BODY_LENGTH,
+    GeneratedInsight,
+    GenerationError,
+    SourceTip,
+    UnknownBookError,
+)
+from dev.fake_ai_texts import FALLBACK_TOPICS, INSIGHT_OPENINGS, TOPICS, Topic
+
+CANDIDATE_TOPIC_COUNT = 4
+
+
+class FakeAiClient:
+    """Composes deterministic output from its input. A title with "unknown" is an unknown book."""
+
+    def __init__(self, redis: Redis, key_prefix: str, latency_seconds: float = 0) -> None:
+        self._redis = redis
+        self._failures_key = f"{key_prefix}fake-ai-failures"
+        self._latency_seconds = latency_seconds
+
+    def set_failure(self, *, is_enabled: bool, input_text: str = "") -> None:
+        """Switch failure for calls whose title or tips contain `input_text` (all if empty)."""
+        if is_enabled:
+            self._redis.sadd(self._failures_key, input_text)
+        else:
+            self._redis.srem(self._failures_key, input_text)
+
+    def is_failure_enabled(self, input_text: str = "") -> bool:
+        members = self._redis.smembers(self._failures_key)
+        texts = (member.decode() if isinstance(member, bytes) else member for member in members)
+        return any(text in input_text for text in texts)
+
+    def generate_candidates(self, title: str, author: str | None) -> list[str]:
+        self._simulate_request(title)
+        if "unknown" in title.casefold():
+            raise UnknownBookError("title contains 'unknown'")
+        topics = Random(f"{title}{author}").sample(TOPICS, len(TOPICS))
+        topics.sort(key=lambda topic: not _matches_topic(title, topic))
+        return [text for topic in topics[:CANDIDATE_TOPIC_COUNT] for text in topic.candidates]
+
+    def generate_insights(
+        self,
+        tips: Sequence[SourceTip],
+        age: int | None,
+        occupation: str | None,
+        interests: Sequence[str],
+    ) -> list[GeneratedInsight]:
+        self._simulate_request("\n".join(tip.text for tip in tips))
+        return compose_insights(tips, age, occupation, interests)
+
+    def _simulate_request(self, input_text: str) -> None:
+        time.sleep(self._latency_seconds)
+        if self.is_failure_enabled(input_text):
+            raise GenerationError("FakeAiClient failure is enabled")
+
+
+def compose_insights(
+    tips: Sequence[SourceTip], age: int | None, occupation: str | None, interests: Sequence[str]
+) -> list[GeneratedInsight]:
+    """Return insights that each quote one of `tips` and end with the action of its topic."""
+    unused_topics = [*TOPICS, *FALLBACK_TOPICS]
+    insights = []
+    for index in range(INSIGHT_COUNT):
+        tip = tips[index % len(tips)]
+        topic = next(topic for topic in unused_topics if _matches_topic(tip.text, topic))
+        unused_topics.remove(topic)
+        opening = INSIGHT_OPENINGS[index].format(
+            tip=tip.text,
+            work=f"your {occupation.lower()} role" if occupation else "a full working day",
+            interest=interests[index % len(interests)].lower() if interests else "reading",
+            experience=f"At {age}," if age else "By now",
+        )
+        related_tips = [
+            other for other in tips[INSIGHT_COUNT:] if _matches_topic(other.text, topic)
+        ]
+        insights.append(
+            GeneratedInsight(
+                title=topic.insight_title,
+                body=f"{opening} {topic.insight_action}"[:MAX_INSIGHT_BODY_LENGTH],
+                source_tip_ids=[source.id for source in [tip, *related_tips[:1]]],
+            )
+        )
+    return insights
+
+
+def _matches_topic(text: str, topic: Topic) -> bool:
+    return re.search(rf"(?<!\w)(?:{topic.keyword_pattern})", text, re.IGNORECASE) is not None
