@@ -29,6 +29,9 @@ class ErrorCode(StrEnum):
     # AI
 
     # Billing
+    INVALID_RECEIPT = auto()
+    PURCHASE_OWNED_BY_OTHER_ACCOUNT = auto()
+    BILLING_PLATFORM_UNAVAILABLE = auto()
 
     # Imports
 

@@ -8,11 +8,12 @@ from dawnleaf.billing.app_store import AppStoreEnvironment, AppStoreVerifier
 from dawnleaf.billing.play_store import OAUTH_SCOPE, PlayStoreVerifier
 from dawnleaf.billing.settings import BillingSettings
 from dawnleaf.billing.verifier import BillingPlatform, ReceiptVerifier
+from dawnleaf.settings import load_settings
 
 
 def create_receipt_verifiers() -> dict[BillingPlatform, ReceiptVerifier]:
     """Build the production verifiers from the environment variables of `BillingSettings`."""
-    settings = BillingSettings()
+    settings = load_settings(BillingSettings)
     return {
         # Apple's library skips signature checks in the Xcode and LocalTesting environments.
         BillingPlatform.APP_STORE: AppStoreVerifier(

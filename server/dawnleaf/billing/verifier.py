@@ -52,7 +52,10 @@ class BillingPlatformError(Exception):
 
 
 class ReceiptVerifier(Protocol):
-    """Each method raises `InvalidReceiptError` or `BillingPlatformError` on failure."""
+    """Each method raises `InvalidReceiptError` or `BillingPlatformError` on failure.
+
+    The messages of both are logged, so they must hold no receipt or token.
+    """
 
     def verify_receipt(self, receipt: str) -> SubscriptionState:
         """Return the current state of the subscription that `receipt` identifies."""
