@@ -1,31 +1,40 @@
-import {createTheme, ThemeProvider, type ThemeMode} from '@rneui/themed';
-import {useMemo, type ReactNode} from 'react';
+import {
+  createTheme,
+  ThemeProvider,
+  type CreateThemeOptions,
+  type ThemeMode,
+} from '@rneui/themed';
+import type {ReactNode} from 'react';
+import {useColorScheme} from 'react-native';
+import {useAppSelector} from '../store/hooks';
+import {selectAppearance} from '../store/preferences/selectors';
 import {palettes} from './colors';
 
+function createModeTheme(mode: ThemeMode): CreateThemeOptions {
+  const palette = palettes[mode];
+  // RNEUI uses `white` for surfaces, `black` for text and `grey4` for skeletons.
+  const colors = {
+    primary: palette.primary,
+    background: palette.background,
+    divider: palette.divider,
+    error: palette.error,
+    white: palette.card,
+    black: palette.text,
+    grey4: palette.divider,
+  };
+  return createTheme({mode, lightColors: colors, darkColors: colors});
+}
+
+const THEMES = {light: createModeTheme('light'), dark: createModeTheme('dark')};
+
 interface AppThemeProviderProps {
-  mode: ThemeMode;
   children: ReactNode;
 }
 
-export function AppThemeProvider({
-  mode,
-  children,
-}: AppThemeProviderProps): ReactNode {
-  const theme = useMemo(() => {
-    const palette = palettes[mode];
-    // RNEUI uses `white` for surfaces, `black` for text and `grey4` for skeletons.
-    const colors = {
-      primary: palette.primary,
-      background: palette.background,
-      divider: palette.divider,
-      error: palette.error,
-      white: palette.card,
-      black: palette.text,
-      grey3: palette.textSecondary,
-      grey4: palette.divider,
-    };
-    return createTheme({mode, lightColors: colors, darkColors: colors});
-  }, [mode]);
+export function AppThemeProvider({children}: AppThemeProviderProps): ReactNode {
+  const appearance = useAppSelector(selectAppearance);
+  const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const mode = appearance === 'system' ? systemMode : appearance;
 
-  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
+  return <ThemeProvider theme={THEMES[mode]}>{children}</ThemeProvider>;
 }
