@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {createThemedStyles, radii, spacing} from '../../theme';
+import {AppText} from '../AppText';
+import {MatchedText} from '../MatchedText';
+
+interface TipNoteProps {
+  note: string;
+  searchTerms?: readonly string[];
+}
+
+export function TipNote({note, searchTerms}: TipNoteProps): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.note}>
+      <AppText variant="badge" color="textSecondary">
+        {t('library.tip.note')}
+      </AppText>
+      <MatchedText variant="secondary" text={note} searchTerms={searchTerms} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  note: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,92 @@
+import {useCallback, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {translateError} from '../../api/translateError';
+import {Button} from '../../components/Button';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {FloatingButton} from '../../components/FloatingButton';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {Screen} from '../../components/Screen';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {StateView} from '../../components/StateView';
+import type {RootScreenProps} from '../../navigation/types';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectBook, selectBookTipCount} from '../../store/library/selectors';
+import {discardBook} from '../../store/library/thunks';
+import {showSnackbar} from '../../store/snackbar/slice';
+import {BookTipList} from './BookTipList';
+import {useBookHeaderActions} from './useBookHeaderActions';
+
+export function BookDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BookDetail'>): ReactNode {
+  const {bookId} = route.params;
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const book = useAppSelector(state => selectBook(state, bookId));
+  const tipCount = useAppSelector(state => selectBookTipCount(state, bookId));
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const showDeleteDialog = useCallback(
+    () => setIsDeleteDialogVisible(true),
+    [],
+  );
+  useBookHeaderActions(book, showDeleteDialog);
+
+  const handleDeleteConfirm = async (): Promise<void> => {
+    setIsDeleting(true);
+    try {
+      await dispatch(discardBook(bookId));
+      navigation.goBack();
+      dispatch(showSnackbar(t('library.bookDetail.deleted')));
+    } catch (error) {
+      setIsDeleting(false);
+      dispatch(showSnackbar(translateError(error)));
+    }
+  };
+
+  if (!book) {
+    return (
+      <ScrollScreen>
+        {!isDeleting && (
+          <StateView
+            icon="book-remove-outline"
+            title={t('library.bookDetail.missingTitle')}
+            message={t('library.bookDetail.missingMessage')}>
+            <Button
+              label={t('library.bookDetail.goBack')}
+              onPress={() => navigation.popTo('Tabs', {screen: 'Library'})}
+            />
+          </StateView>
+        )}
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<OfflineBanner />}
+      floatingButton={
+        <FloatingButton
+          label={t('library.bookDetail.addTip')}
+          text={t('library.bookDetail.addTipShort')}
+          onPress={() => navigation.navigate('TipEditor', {bookId})}
+        />
+      }>
+      <BookTipList book={book} />
+      <ConfirmDialog
+        isVisible={isDeleteDialogVisible}
+        title={t('library.bookDetail.deleteTitle')}
+        message={t('library.bookDetail.deleteMessage', {
+          title: book.title,
+          count: tipCount,
+        })}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={handleDeleteConfirm}
+        onClose={() => setIsDeleteDialogVisible(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Book} from '../../api/models';
+import {AppText} from '../../components/AppText';
+import {Badge} from '../../components/Badge';
+import {BookCover} from '../../components/BookCover';
+import {Icon} from '../../components/Icon';
+import {MatchedText} from '../../components/MatchedText';
+import {Touchable} from '../../components/Touchable';
+import {useAppSelector} from '../../store/hooks';
+import {selectBookTipCount} from '../../store/library/selectors';
+import {createThemedStyles, radii, spacing} from '../../theme';
+import {BookStatusBadge} from './BookStatusBadge';
+
+interface BookRowProps {
+  book: Book;
+  /** Adjacent rows form one card, whose corners belong to the first and last row. */
+  isFirst: boolean;
+  isLast: boolean;
+  searchTerms: readonly string[];
+}
+
+export const BookRow = memo(function BookRow({
+  book,
+  isFirst,
+  isLast,
+  searchTerms,
+}: BookRowProps): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const tipCount = useAppSelector(state => selectBookTipCount(state, book.id));
+
+  return (
+    <View
+      style={[
+        styles.surface,
+        isFirst ? styles.first : styles.divided,
+        isLast && styles.last,
+      ]}>
+      <Touchable
+        testID="book-row"
+        onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
+        style={styles.row}>
+        <BookCover title={book.title} width={44} />
+        <View style={styles.texts}>
+          <MatchedText
+            testID="book-title"
+            variant="bookTitle"
+            numberOfLines={2}
+            text={book.title}
+            searchTerms={searchTerms}
+          />
+          {book.author !== null && (
+            <MatchedText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+              text={book.author}
+              searchTerms={searchTerms}
+            />
+          )}
+          <View style={styles.metadata}>
+            <BookStatusBadge status={book.status} />
+            {book.isPaused && (
+              <Badge icon="pause" tone="accent" label={t('library.paused')} />
+            )}
+            <AppText variant="caption" color="textSecondary">
+              {t('library.tipCount', {count: tipCount})}
+            </AppText>
+          </View>
+        </View>
+        <Icon name="chevron-right" size={22} />
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  surface: {backgroundColor: colors.card},
+  first: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+  divided: {borderTopWidth: 1, borderTopColor: colors.divider},
+  last: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  texts: {flex: 1},
+  metadata: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+}));

@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {GradientHeader} from '../../components/GradientHeader';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {SearchField} from '../../components/SearchField';
+import {useAppSelector} from '../../store/hooks';
+import {selectBooks, selectTipCount} from '../../store/library/selectors';
+import {PullProgressBanner} from './PullProgressBanner';
+
+interface LibraryHeaderProps {
+  query: string;
+  onQueryChange: (query: string) => void;
+}
+
+export function LibraryHeader({
+  query,
+  onQueryChange,
+}: LibraryHeaderProps): ReactNode {
+  const {t} = useTranslation();
+  const bookCount = useAppSelector(state => selectBooks(state).length);
+  const tipCount = useAppSelector(selectTipCount);
+  const hasBooks = bookCount > 0;
+  const summary = t('library.summary', {
+    books: t('library.bookCount', {count: bookCount}),
+    tips: t('library.tipCount', {count: tipCount}),
+  });
+
+  return (
+    <>
+      <GradientHeader
+        title={t('library.title')}
+        trailing={
+          hasBooks && (
+            <AppText variant="caption" color="onHeader">
+              {summary}
+            </AppText>
+          )
+        }>
+        {hasBooks && (
+          <SearchField
+            label={t('library.search.label')}
+            value={query}
+            onChangeText={onQueryChange}
+          />
+        )}
+      </GradientHeader>
+      <OfflineBanner />
+      <PullProgressBanner />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
+import {SectionHeader} from '../../components/SectionHeader';
+import {SyncRefreshControl} from '../../components/SyncRefreshControl';
+import {spacing} from '../../theme';
+import {parseSearchTerms} from '../../utils/searchText';
+import {BookRow} from './BookRow';
+import {LibraryFilters} from './LibraryFilters';
+import type {LibraryItem, StatusFilter} from './libraryItems';
+import {NoMatchesView} from './NoMatchesView';
+import {TipListItem} from './TipListItem';
+import {useLibraryItems} from './useLibraryItems';
+
+interface LibraryListProps {
+  query: string;
+  onQueryChange: (query: string) => void;
+}
+
+/** Memoized, so that a deferred `query` lets the search field render first. */
+export const LibraryList = memo(function LibraryList({
+  query,
+  onQueryChange,
+}: LibraryListProps): ReactNode {
+  const {t} = useTranslation();
+  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
+  const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
+  const items = useLibraryItems(searchTerms, statusFilter);
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [searchTerms]);
+
+  const renderItem: ListRenderItem<LibraryItem> = ({item}) => {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <View style={styles.heading}>
+            <SectionHeader
+              title={t(`library.${item.key}`, {count: item.count})}
+            />
+          </View>
+        );
+      case 'book':
+        return (
+          <BookRow
+            book={item.book}
+            isFirst={item.isFirst}
+            isLast={item.isLast}
+            searchTerms={searchTerms}
+          />
+        );
+      case 'tip':
+        return <TipListItem tip={item.tip} searchTerms={searchTerms} />;
+    }
+  };
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="library-list"
+      data={items}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <LibraryFilters
+          statusFilter={statusFilter}
+          onStatusFilterChange={setStatusFilter}
+        />
+      }
+      ListEmptyComponent={
+        <NoMatchesView
+          isSearching={searchTerms.length > 0}
+          statusFilter={statusFilter}
+          onClearSearch={() => onQueryChange('')}
+          onClearFilter={() => setStatusFilter('all')}
+        />
+      }
+      refreshControl={<SyncRefreshControl />}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE},
+  heading: {paddingTop: spacing.xs, paddingBottom: spacing.md},
+});
