@@ -27,6 +27,12 @@ class ErrorCode(StrEnum):
     TIP_DELETED = auto()
 
     # AI
+    PRO_REQUIRED = auto()
+    AI_CONSENT_REQUIRED = auto()
+    GENERATION_LIMIT_REACHED = auto()
+    GENERATION_FAILED = auto()
+    UNKNOWN_BOOK = auto()
+    NO_NEW_CANDIDATES = auto()
 
     # Billing
     INVALID_RECEIPT = auto()
@@ -34,6 +40,15 @@ class ErrorCode(StrEnum):
     BILLING_PLATFORM_UNAVAILABLE = auto()
 
     # Imports
+    IMPORT_NOT_FOUND = auto()
+    IMPORT_FILE_EMPTY = auto()
+    IMPORT_FILE_TOO_LARGE = auto()
+    IMPORT_FILE_MALFORMED = auto()
+    IMPORT_FORMAT_UNSUPPORTED = auto()
+    IMPORT_VERSION_UNSUPPORTED = auto()
+    IMPORT_COLUMNS_MISSING = auto()
+    IMPORT_TOO_MANY_ENTRIES = auto()
+    IMPORT_DATE_AMBIGUOUS = auto()
 
 
 class FieldErrorCode(StrEnum):

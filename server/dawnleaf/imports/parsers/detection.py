@@ -1,0 +1,81 @@
+"""Recognises a file's format from its content and runs the matching parser."""
+
+import re
+
+from charset_normalizer import from_bytes
+
+from dawnleaf.error_codes import ErrorCode
+from dawnleaf.errors import UnprocessableError
+from dawnleaf.exports.records import DOCUMENT_FORMAT
+from dawnleaf.imports.errors import UnsupportedFormatError
+from dawnleaf.imports.limits import check_file_size
+from dawnleaf.imports.parsed_file import ParsedFile
+from dawnleaf.imports.parsers.csv_dates import DateOrder, infer_date_order
+from dawnleaf.imports.parsers.csv_table import Header, find_header, read_rows
+from dawnleaf.imports.parsers.dawnleaf_csv import BOOK_COLUMNS, parse_dawnleaf_csv
+from dawnleaf.imports.parsers.dawnleaf_json import parse_dawnleaf_json
+from dawnleaf.imports.parsers.generic_csv import parse_generic_csv
+from dawnleaf.imports.parsers.json_entries import load_json_object
+from dawnleaf.imports.parsers.kindle_clippings import is_kindle_clippings, parse_kindle_clippings
+from dawnleaf.imports.parsers.kindle_notebook import is_kindle_notebook, parse_kindle_notebook
+from dawnleaf.imports.parsers.koreader import parse_koreader
+
+# Unicode, and the code pages in which Excel saves the supported languages.
+ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1251", "cp932", "gb18030"]
+
+
+def parse_file(content: bytes, date_order: DateOrder | None = None) -> ParsedFile:
+    """Return the books and tips in `content`, or raise an `ApiError` that names the cause."""
+    check_file_size(len(content))
+    text = decode_text(content)
+    parsed_file = parse_text(text, date_order) if text.strip() else None
+    if parsed_file is None or not (parsed_file.books or parsed_file.skipped.list_groups()):
+        raise UnprocessableError(ErrorCode.IMPORT_FILE_EMPTY, "file has no entries")
+    return parsed_file
+
+
+def decode_text(content: bytes) -> str:
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=float("inf"))
+    if not matches:
+        raise UnsupportedFormatError
+    # The ranking is statistical, and can put a code page above valid UTF-8 in a short file.
+    return str(max(matches, key=lambda match: "utf_8" in match.could_be_from_charset))
+
+
+def parse_text(text: str, date_order: DateOrder | None) -> ParsedFile:
+    if re.match(r"\s*\{", text):
+        return parse_json(load_json_object(text))
+
+    # CSV comes before the Kindle formats, because a cell may quote their markers.
+    header = find_header(text)
+    if header and has_required_columns(header):
+        rows = read_rows(text, header)
+        date_order = date_order or infer_date_order(rows)
+        if BOOK_COLUMNS["id"] in header.column_indexes:
+            return parse_dawnleaf_csv(rows, date_order)
+        return parse_generic_csv(header, rows, date_order)
+
+    if is_kindle_clippings(text):
+        return parse_kindle_clippings(text)
+    if is_kindle_notebook(text):
+        return parse_kindle_notebook(text)
+    if header:
+        raise UnprocessableError(
+            ErrorCode.IMPORT_COLUMNS_MISSING,
+            f"header at line {header.last_line_number} must have a title column, "
+            "and a tip or status column",
+        )
+    raise UnsupportedFormatError
+
+
+def parse_json(root: dict[str, object]) -> ParsedFile:
+    if root.get("format") == DOCUMENT_FORMAT:
+        return parse_dawnleaf_json(root)
+    if "documents" in root or {"title", "entries"} <= root.keys():
+        return parse_koreader(root)
+    raise UnsupportedFormatError
+
+
+def has_required_columns(header: Header) -> bool:
+    columns = header.column_indexes.keys()
+    return "title" in columns and not columns.isdisjoint({"text", "note", "status"})
