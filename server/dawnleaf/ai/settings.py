@@ -7,7 +7,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 class AiSettings(BaseSettings):
     """An OpenAI-compatible chat completions endpoint."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True)
 
     ai_base_url: HttpUrl
     ai_api_key: SecretStr

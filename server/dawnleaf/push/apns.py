@@ -1,13 +1,13 @@
 """`PushGateway` for the Apple Push Notification service."""
 
 import threading
-from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
 
 import httpx
 import jwt
 from pydantic import BaseModel, ValidationError
 
+from dawnleaf.clock import Clock
 from dawnleaf.push.gateway import (
     REQUEST_TIMEOUT_SECONDS,
     THROTTLED_RETRY_DELAY,
@@ -38,10 +38,10 @@ class ThreadLocalHttp2(threading.local):
 
 
 class ApnsGateway:
-    def __init__(self, settings: PushSettings, clock: Callable[[], datetime]) -> None:
+    def __init__(self, settings: PushSettings, clock: Clock) -> None:
         self._settings = settings
         self._clock = clock
-        self._private_key = settings.apns_private_key_path.read_bytes()
+        self._private_key = jwt.Key.load(settings.apns_private_key_path.read_bytes(), "ES256")
         self._http = ThreadLocalHttp2()
         self._provider_token = ""
         self._provider_token_expires_at = EXPIRED
@@ -74,7 +74,7 @@ class ApnsGateway:
 
     def _get_provider_token(self) -> str:
         with self._provider_token_lock:
-            now = self._clock()
+            now = self._clock.get_now()
             if now >= self._provider_token_expires_at:
                 self._provider_token = jwt.encode(
                     {"iss": self._settings.apns_team_id, "iat": now},

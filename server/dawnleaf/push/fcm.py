@@ -1,8 +1,7 @@
 """`PushGateway` for the Firebase Cloud Messaging HTTP v1 API."""
 
 import threading
-from collections.abc import Callable
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import partial
 
 import httpx
@@ -11,6 +10,7 @@ from google.auth.transport.requests import Request
 from google.oauth2.service_account import Credentials
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
+from dawnleaf.clock import Clock
 from dawnleaf.push.gateway import (
     DEFAULT_RETRY_DELAY,
     REQUEST_TIMEOUT_SECONDS,
@@ -36,7 +36,7 @@ class FcmErrorBody(BaseModel):
 
 
 class FcmGateway:
-    def __init__(self, settings: PushSettings, clock: Callable[[], datetime]) -> None:
+    def __init__(self, settings: PushSettings, clock: Clock) -> None:
         self._clock = clock
         self._credentials = Credentials.from_service_account_file(
             str(settings.fcm_service_account_path), scopes=[OAUTH_SCOPE]
@@ -48,7 +48,7 @@ class FcmGateway:
         )
 
     def send_notification(self, token: PushToken, payload: PushPayload) -> None:
-        ttl_seconds = max(0, int((payload.expires_at - self._clock()).total_seconds()))
+        ttl_seconds = max(0, int((payload.expires_at - self._clock.get_now()).total_seconds()))
         message = {
             # The app registers with a Firebase installation id, which replaces `token`.
             "fid": token.value,

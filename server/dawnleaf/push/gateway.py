@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Protocol
 
+from dawnleaf.users.models import DevicePlatform
+
 DEFAULT_RETRY_DELAY = timedelta(seconds=10)
 THROTTLED_RETRY_DELAY = timedelta(seconds=60)
 REQUEST_TIMEOUT_SECONDS = 10
@@ -12,7 +14,7 @@ REQUEST_TIMEOUT_SECONDS = 10
 @dataclass(frozen=True)
 class PushToken:
     value: str
-    platform: str
+    platform: DevicePlatform
     is_sandbox: bool = False
 
 
