@@ -24,8 +24,8 @@ from dawnleaf.ai.completions import (
 )
 from dawnleaf.ai.retry import ProviderStatusError, retry_once
 from dawnleaf.ai.settings import AiSettings
+from dawnleaf.library.schemas import MAX_TIP_LENGTH
 
-MAX_TIP_LENGTH = 280
 PROMPT_DIRECTORY = Path(__file__).parent / "prompts"
 CANDIDATES_PROMPT = (PROMPT_DIRECTORY / "candidates.md").read_text(encoding="utf-8")
 INSIGHTS_PROMPT = (PROMPT_DIRECTORY / "insights.md").read_text(encoding="utf-8")

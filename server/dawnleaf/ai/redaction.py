@@ -18,31 +18,39 @@ DOMAIN_SUFFIXES = (
     "com|org|net|edu|gov|info|biz|io|ai|app|dev|blog|xyz|site|online|co|me|tv|eu|uk|de|fr|es|it|"
     "nl|ch|at|be|se|no|dk|fi|pl|cz|pt|ie|ru|ua|tr|us|ca|mx|br|ar|cl|au|nz|in|jp|cn|kr|za"
 )
-URL_TAIL = r"[^\s，。、]*[^\s.,;:!?)\]'\"”’，。、]"
+CJK_PUNCTUATION = r"\N{FULLWIDTH COMMA}\N{IDEOGRAPHIC COMMA}\N{IDEOGRAPHIC FULL STOP}"
+URL_TAIL = rf"[^\s{CJK_PUNCTUATION}]+(?<![.,;:!?)\]'\"”])"
+AT_SIGN = r"[@\N{FULLWIDTH COMMERCIAL AT}]"
 CONTACT_PATTERN = re.compile(
     rf"""
-      (?i:\b[a-z]+://|https?://|www\.){URL_TAIL}        # URL
-    | (?:{ALPHANUMERIC}|[.+%'-])+[@＠][\w-]+(?:\.(?:{ALPHANUMERIC}|-)+)*  # e-mail address
-    | [@＠]\w+(?:[.@-]\w+)*                             # handle
-    | {DOMAIN_LABELS}[a-zA-Z]{{2,}}/{URL_TAIL}          # URL without a scheme
+    # URL
+      (?i:\b[a-z]+://|https?://|www\.){URL_TAIL}
+    # e-mail address
+    | (?:{ALPHANUMERIC}|[.+%'-])+{AT_SIGN}[\w-]+(?:\.(?:{ALPHANUMERIC}|-)+)*
+    # handle
+    | {AT_SIGN}\w+(?:[.@-]\w+)*
+    # domain with a path
+    | {DOMAIN_LABELS}[a-zA-Z]{{2,}}/{URL_TAIL}
+    # bare domain
     | {DOMAIN_LABELS}(?:{DOMAIN_SUFFIXES}|{DOMAIN_SUFFIXES.upper()})(?!{ALPHANUMERIC})
     """,
     re.VERBOSE,
 )
 
 # National formats count too, and a user's region is unknown, so any long digit run is a match.
-DIGIT_RUN_PATTERN = re.compile(r"\(?[+＋]?\d(?:[\s()./\u2010-\u2015－-]{0,3}\d)+")
+DIGIT_SEPARATOR = r"[\s()./\N{HYPHEN}-\N{EM DASH}\N{FULLWIDTH HYPHEN-MINUS}-]"
+DIGIT_RUN_PATTERN = re.compile(rf"\(?\+?\d(?:{DIGIT_SEPARATOR}{{0,3}}\d)+")
 NON_PHONE_NUMBER_PATTERN = re.compile(
     r"""\(?(?:
-      [12]\d{3}\s?[-–]\s?(?:1[0-9]|20)\d\d               # year range
-    | (?:19|20)\d\d-[01]\d-[0-3]\d                      # ISO date
-    | [0-3]?\d[./][0-3]?\d[./](?:19|20)\d\d             # date
-    | [1-9]\d{0,2}(?:[\s.]\d{3})?(?:[\s.]000)+          # round amount
-    | \d(?:-\d){1,8}                                    # countdown
+      [12]\d{3}\s?[-\N{EN DASH}]\s?(?:1\d|20)\d\d  # year range
+    | (?:19|20)\d\d-[01]\d-[0-3]\d                 # ISO date
+    | [0-3]?\d[./][0-3]?\d[./](?:19|20)\d\d        # date
+    | [1-9]\d{0,2}(?:[\s.]\d00)?(?:[\s.]000)+      # round amount
+    | \d(?:-\d){1,8}                               # countdown
     )""",
     re.VERBOSE,
 )
-NAME_SEPARATOR_PATTERN = re.compile(r"[\s.,'’\"()・-]+")
+NAME_SEPARATOR_PATTERN = re.compile(r"[\s.,'\N{RIGHT SINGLE QUOTATION MARK}\"()・-]+")
 
 
 def redact_contact_details(text: str) -> str:
