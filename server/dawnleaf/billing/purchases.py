@@ -13,6 +13,7 @@ from dawnleaf.billing.refresh_schedule import compute_next_refresh_at
 from dawnleaf.billing.verifier import BillingPlatform, SubscriptionState, SubscriptionStatus
 from dawnleaf.error_codes import ErrorCode
 from dawnleaf.errors import ConflictError
+from dawnleaf.scheduler.jobs import ensure_jobs
 from dawnleaf.users.models import User
 
 
@@ -60,6 +61,8 @@ def store_purchase(
     affected_user_ids = {owner_id, *previous_owner_ids}
     for user_id in affected_user_ids:
         update_entitlement(session, user_id, fetched_at)
+    if state.status == SubscriptionStatus.ACTIVE:
+        ensure_jobs(session, user_id=owner_id, now=fetched_at)
     return affected_user_ids
 
 

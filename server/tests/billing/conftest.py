@@ -4,8 +4,10 @@ import pytest
 from requests.adapters import HTTPAdapter
 
 from dawnleaf.billing.factory import create_receipt_verifiers
+from dawnleaf.billing.verifier import BillingPlatform
 from tests.billing.mock_app_store import ENVIRONMENTS_BY_HOST, MockAppStore
 from tests.billing.mock_play_store import MockPlayStore
+from tests.billing.subscriptions import FakeSubscription, post_receipt
 
 
 @pytest.fixture
@@ -41,3 +43,19 @@ def production_verifiers(app_store, play_store, tmp_path, monkeypatch):
     for name, value in variables.items():
         monkeypatch.setenv(name, value)
     return create_receipt_verifiers()
+
+
+@pytest.fixture
+def fake_verifier(services):
+    return services.receipt_verifiers[BillingPlatform.APP_STORE]
+
+
+@pytest.fixture
+def subscription(fake_verifier, user):
+    return FakeSubscription(fake_verifier, user)
+
+
+@pytest.fixture
+def stored_subscription(subscription, client):
+    post_receipt(client, subscription.receipt).raise_for_status()
+    return subscription
