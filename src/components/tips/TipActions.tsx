@@ -17,40 +17,38 @@ interface MenuState {
 }
 
 /** The favorite and menu buttons at the end of a card's footer. */
-export const TipActions = memo(function TipActions({
-  tip,
-  book,
-  onDelete,
-}: TipActionsProps): ReactNode {
-  const {t} = useTranslation();
-  // The menu mounts on first use, and unmounts if a list recycles the card for another tip.
-  const [menu, setMenu] = useState<MenuState | null>(null);
+export const TipActions = memo(
+  ({tip, book, onDelete}: TipActionsProps): ReactNode => {
+    const {t} = useTranslation();
+    // The menu mounts on first use, and unmounts if a list recycles the card for another tip.
+    const [menu, setMenu] = useState<MenuState | null>(null);
 
-  const handleMenuPress = (): void => {
-    Keyboard.dismiss();
-    setMenu({tipId: tip.id, isVisible: true});
-  };
+    const handleMenuPress = (): void => {
+      Keyboard.dismiss();
+      setMenu({tipId: tip.id, isVisible: true});
+    };
 
-  return (
-    <View style={styles.row}>
-      <FavoriteButton tip={tip} />
-      <IconButton
-        icon="dots-horizontal"
-        label={t('library.tip.menu')}
-        onPress={handleMenuPress}
-      />
-      {menu?.tipId === tip.id && (
-        <TipMenu
-          tip={tip}
-          book={book}
-          isVisible={menu.isVisible}
-          onClose={() => setMenu({...menu, isVisible: false})}
-          onDelete={onDelete}
+    return (
+      <View style={styles.row}>
+        <FavoriteButton tip={tip} />
+        <IconButton
+          icon="dots-horizontal"
+          label={t('library.tip.menu')}
+          onPress={handleMenuPress}
         />
-      )}
-    </View>
-  );
-});
+        {menu?.tipId === tip.id && (
+          <TipMenu
+            tip={tip}
+            book={book}
+            isVisible={menu.isVisible}
+            onClose={() => setMenu({...menu, isVisible: false})}
+            onDelete={onDelete}
+          />
+        )}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', marginRight: -spacing.md},

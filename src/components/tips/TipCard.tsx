@@ -18,48 +18,45 @@ interface TipCardProps extends TipWithBook {
 }
 
 /** A tip with its book and actions. */
-export const TipCard = memo(function TipCard({
-  tip,
-  book,
-  isCompact = false,
-  searchTerms,
-}: TipCardProps): ReactNode {
-  const navigation = useNavigation();
+export const TipCard = memo(
+  ({tip, book, isCompact = false, searchTerms}: TipCardProps): ReactNode => {
+    const navigation = useNavigation();
 
-  return (
-    <Card testID="tip-card" style={styles.card}>
-      <MatchedText
-        testID="tip-text"
-        variant={isCompact ? 'tipCompact' : 'tip'}
-        color={tip.isHidden ? 'textSecondary' : 'text'}
-        text={tip.text}
-        searchTerms={searchTerms}
-      />
-      <TipDetails tip={tip} searchTerms={searchTerms} />
-      <View style={styles.footer}>
-        <Touchable
-          onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
-          style={styles.book}>
-          <BookCover title={book.title} width={24} />
-          <View style={styles.bookTexts}>
-            <AppText variant="captionStrong" numberOfLines={1}>
-              {book.title}
-            </AppText>
-            {book.author !== null && (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}>
-                {book.author}
+    return (
+      <Card testID="tip-card" style={styles.card}>
+        <MatchedText
+          testID="tip-text"
+          variant={isCompact ? 'tipCompact' : 'tip'}
+          color={tip.isHidden ? 'textSecondary' : 'text'}
+          text={tip.text}
+          searchTerms={searchTerms}
+        />
+        <TipDetails tip={tip} searchTerms={searchTerms} />
+        <View style={styles.footer}>
+          <Touchable
+            onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
+            style={styles.book}>
+            <BookCover title={book.title} width={24} />
+            <View style={styles.bookTexts}>
+              <AppText variant="captionStrong" numberOfLines={1}>
+                {book.title}
               </AppText>
-            )}
-          </View>
-        </Touchable>
-        <TipActions tip={tip} book={book} />
-      </View>
-    </Card>
-  );
-});
+              {book.author !== null && (
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={1}>
+                  {book.author}
+                </AppText>
+              )}
+            </View>
+          </Touchable>
+          <TipActions tip={tip} book={book} />
+        </View>
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, paddingBottom: spacing.sm},

@@ -22,61 +22,60 @@ interface BookRowProps {
   searchTerms: readonly string[];
 }
 
-export const BookRow = memo(function BookRow({
-  book,
-  isFirst,
-  isLast,
-  searchTerms,
-}: BookRowProps): ReactNode {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const tipCount = useAppSelector(state => selectBookTipCount(state, book.id));
+export const BookRow = memo(
+  ({book, isFirst, isLast, searchTerms}: BookRowProps): ReactNode => {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const tipCount = useAppSelector(state =>
+      selectBookTipCount(state, book.id),
+    );
 
-  return (
-    <View
-      style={[
-        styles.surface,
-        isFirst ? styles.first : styles.divided,
-        isLast && styles.last,
-      ]}>
-      <Touchable
-        testID="book-row"
-        onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
-        style={styles.row}>
-        <BookCover title={book.title} width={44} />
-        <View style={styles.texts}>
-          <MatchedText
-            testID="book-title"
-            variant="bookTitle"
-            numberOfLines={2}
-            text={book.title}
-            searchTerms={searchTerms}
-          />
-          {book.author !== null && (
+    return (
+      <View
+        style={[
+          styles.surface,
+          isFirst ? styles.first : styles.divided,
+          isLast && styles.last,
+        ]}>
+        <Touchable
+          testID="book-row"
+          onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
+          style={styles.row}>
+          <BookCover title={book.title} width={44} />
+          <View style={styles.texts}>
             <MatchedText
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={1}
-              text={book.author}
+              testID="book-title"
+              variant="bookTitle"
+              numberOfLines={2}
+              text={book.title}
               searchTerms={searchTerms}
             />
-          )}
-          <View style={styles.metadata}>
-            <BookStatusBadge status={book.status} />
-            {book.isPaused && (
-              <Badge icon="pause" tone="accent" label={t('library.paused')} />
+            {book.author !== null && (
+              <MatchedText
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={1}
+                text={book.author}
+                searchTerms={searchTerms}
+              />
             )}
-            <AppText variant="caption" color="textSecondary">
-              {t('library.tipCount', {count: tipCount})}
-            </AppText>
+            <View style={styles.metadata}>
+              <BookStatusBadge status={book.status} />
+              {book.isPaused && (
+                <Badge icon="pause" tone="accent" label={t('library.paused')} />
+              )}
+              <AppText variant="caption" color="textSecondary">
+                {t('library.tipCount', {count: tipCount})}
+              </AppText>
+            </View>
           </View>
-        </View>
-        <Icon name="chevron-right" size={22} />
-      </Touchable>
-    </View>
-  );
-});
+          <Icon name="chevron-right" size={22} />
+        </Touchable>
+      </View>
+    );
+  },
+);
 
 const useStyles = createThemedStyles(colors => ({
   surface: {backgroundColor: colors.card},

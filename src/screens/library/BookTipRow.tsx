@@ -24,10 +24,7 @@ import {SwipeToDelete} from './SwipeToDelete';
 const DELETED_SCALE = 0.9;
 
 /** A tip on its book's screen. */
-export const BookTipRow = memo(function BookTipRow({
-  tip,
-  book,
-}: TipWithBook): ReactNode {
+export const BookTipRow = memo(({tip, book}: TipWithBook): ReactNode => {
   const navigation = useNavigation();
   const {t} = useTranslation();
   const dispatch = useAppDispatch();

@@ -19,55 +19,54 @@ interface LibraryFiltersProps {
   onStatusFilterChange: (statusFilter: StatusFilter) => void;
 }
 
-export const LibraryFilters = memo(function LibraryFilters({
-  statusFilter,
-  onStatusFilterChange,
-}: LibraryFiltersProps): ReactNode {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const selectedSort = useAppSelector(selectLibrarySort);
-  const [isSortMenuVisible, setIsSortMenuVisible] = useState(false);
-  const sortLabel = t(`library.sort.${selectedSort}`);
+export const LibraryFilters = memo(
+  ({statusFilter, onStatusFilterChange}: LibraryFiltersProps): ReactNode => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const dispatch = useAppDispatch();
+    const selectedSort = useAppSelector(selectLibrarySort);
+    const [isSortMenuVisible, setIsSortMenuVisible] = useState(false);
+    const sortLabel = t(`library.sort.${selectedSort}`);
 
-  return (
-    <View>
-      <SegmentedControl
-        options={STATUS_FILTERS.map(value => ({
-          value,
-          label: t(`library.status.${value}`),
-        }))}
-        value={statusFilter}
-        onChange={onStatusFilterChange}
-      />
-      <View style={styles.chips}>
-        <Chip
-          isOutlined
-          leadingIcon="heart-outline"
-          label={t('library.favorites.button')}
-          onPress={() => navigation.navigate('Favorites')}
+    return (
+      <View>
+        <SegmentedControl
+          options={STATUS_FILTERS.map(value => ({
+            value,
+            label: t(`library.status.${value}`),
+          }))}
+          value={statusFilter}
+          onChange={onStatusFilterChange}
         />
-        <Chip
-          isOutlined
-          leadingIcon="swap-vertical"
-          label={sortLabel}
-          accessibilityLabel={t('library.sort.button', {order: sortLabel})}
-          onPress={() => setIsSortMenuVisible(true)}
+        <View style={styles.chips}>
+          <Chip
+            isOutlined
+            leadingIcon="heart-outline"
+            label={t('library.favorites.button')}
+            onPress={() => navigation.navigate('Favorites')}
+          />
+          <Chip
+            isOutlined
+            leadingIcon="swap-vertical"
+            label={sortLabel}
+            accessibilityLabel={t('library.sort.button', {order: sortLabel})}
+            onPress={() => setIsSortMenuVisible(true)}
+          />
+        </View>
+        <ActionSheet
+          isVisible={isSortMenuVisible}
+          title={t('library.sort.heading')}
+          actions={SORTS.map(sort => ({
+            label: t(`library.sort.${sort}`),
+            isSelected: sort === selectedSort,
+            onPress: () => dispatch(setLibrarySort(sort)),
+          }))}
+          onClose={() => setIsSortMenuVisible(false)}
         />
       </View>
-      <ActionSheet
-        isVisible={isSortMenuVisible}
-        title={t('library.sort.heading')}
-        actions={SORTS.map(sort => ({
-          label: t(`library.sort.${sort}`),
-          isSelected: sort === selectedSort,
-          onPress: () => dispatch(setLibrarySort(sort)),
-        }))}
-        onClose={() => setIsSortMenuVisible(false)}
-      />
-    </View>
-  );
-});
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   chips: {

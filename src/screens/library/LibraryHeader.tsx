@@ -32,7 +32,10 @@ export function LibraryHeader({
         title={t('library.title')}
         trailing={
           hasBooks && (
-            <AppText variant="caption" color="onHeader">
+            <AppText
+              testID="library-summary"
+              variant="caption"
+              color="onHeader">
               {summary}
             </AppText>
           )

@@ -32,73 +32,72 @@ interface LibraryListProps {
 }
 
 /** Memoized, so that a deferred `query` lets the search field render first. */
-export const LibraryList = memo(function LibraryList({
-  query,
-  onQueryChange,
-}: LibraryListProps): ReactNode {
-  const {t} = useTranslation();
-  const listRef = useRef<FlashListRef<LibraryItem>>(null);
-  const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
-  const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
-  const items = useLibraryItems(searchTerms, statusFilter);
+export const LibraryList = memo(
+  ({query, onQueryChange}: LibraryListProps): ReactNode => {
+    const {t} = useTranslation();
+    const listRef = useRef<FlashListRef<LibraryItem>>(null);
+    const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
+    const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
+    const items = useLibraryItems(searchTerms, statusFilter);
 
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop(), [searchTerms]);
+    useScrollToTop(listRef);
+    useEffect(() => listRef.current?.scrollToTop(), [searchTerms]);
 
-  const renderItem: ListRenderItem<LibraryItem> = ({item}) => {
-    switch (item.type) {
-      case 'heading':
-        return (
-          <View style={styles.heading}>
-            <SectionHeader
-              title={t(`library.${item.key}`, {count: item.count})}
+    const renderItem: ListRenderItem<LibraryItem> = ({item}) => {
+      switch (item.type) {
+        case 'heading':
+          return (
+            <View style={styles.heading}>
+              <SectionHeader
+                title={t(`library.${item.key}`, {count: item.count})}
+              />
+            </View>
+          );
+        case 'book':
+          return (
+            <BookRow
+              book={item.book}
+              isFirst={item.isFirst}
+              isLast={item.isLast}
+              searchTerms={searchTerms}
             />
-          </View>
-        );
-      case 'book':
-        return (
-          <BookRow
-            book={item.book}
-            isFirst={item.isFirst}
-            isLast={item.isLast}
-            searchTerms={searchTerms}
-          />
-        );
-      case 'tip':
-        return <TipListItem tip={item.tip} searchTerms={searchTerms} />;
-    }
-  };
+          );
+        case 'tip':
+          return <TipListItem tip={item.tip} searchTerms={searchTerms} />;
+      }
+    };
 
-  return (
-    <FlashList
-      ref={listRef}
-      testID="library-list"
-      data={items}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      renderItem={renderItem}
-      ListHeaderComponent={
-        <LibraryFilters
-          statusFilter={statusFilter}
-          onStatusFilterChange={setStatusFilter}
-        />
-      }
-      ListEmptyComponent={
-        <NoMatchesView
-          isSearching={searchTerms.length > 0}
-          statusFilter={statusFilter}
-          onClearSearch={() => onQueryChange('')}
-          onClearFilter={() => setStatusFilter('all')}
-        />
-      }
-      refreshControl={<SyncRefreshControl />}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={styles.content}
-    />
-  );
-});
+    return (
+      <FlashList
+        ref={listRef}
+        testID="library-list"
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <LibraryFilters
+            statusFilter={statusFilter}
+            onStatusFilterChange={setStatusFilter}
+          />
+        }
+        ListEmptyComponent={
+          <NoMatchesView
+            isSearching={searchTerms.length > 0}
+            statusFilter={statusFilter}
+            onClearSearch={() => onQueryChange('')}
+            onClearFilter={() => setStatusFilter('all')}
+          />
+        }
+        refreshControl={<SyncRefreshControl />}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   content: {padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE},
