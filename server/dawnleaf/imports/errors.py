@@ -12,13 +12,13 @@ class UnsupportedFormatError(UnprocessableError):
 
 
 class MalformedFileError(UnprocessableError):
-    """A syntax error. Clients read the line number from the field name: `lines.12`."""
+    """A syntax error. Clients read the line number from the field name: `line:12`."""
 
     def __init__(self, line_number: int, cause: str) -> None:
         super().__init__(
             ErrorCode.IMPORT_FILE_MALFORMED,
             f"file is malformed at line {line_number}: {cause}",
             field_errors=[
-                FieldError(field=f"lines.{line_number}", code=FieldErrorCode.INVALID, message=cause)
+                FieldError(field=f"line:{line_number}", code=FieldErrorCode.INVALID, message=cause)
             ],
         )
