@@ -1,10 +1,17 @@
 from celery import Celery, signals
+from kombu import Queue
 
+from dawnleaf.auth.tasks import register_tasks as register_auth_tasks
+from dawnleaf.billing.tasks import BILLING_QUEUE
 from dawnleaf.billing.tasks import register_tasks as register_billing_tasks
 from dawnleaf.logs import configure_logging
+from dawnleaf.scheduler.jobs import QUEUE_NAMES as DAILY_JOB_QUEUES
 from dawnleaf.scheduler.tasks import register_tasks as register_scheduler_tasks
 from dawnleaf.services import Services
 from dawnleaf.task_queue import DEFAULT_QUEUE
+
+# A worker consumes all of these unless it is started with `--queues`.
+QUEUE_NAMES = (DEFAULT_QUEUE, BILLING_QUEUE, *DAILY_JOB_QUEUES.values())
 
 
 def create_celery_app(services: Services) -> Celery:
@@ -14,8 +21,10 @@ def create_celery_app(services: Services) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,
+        task_queues=[Queue(name, routing_key=name) for name in QUEUE_NAMES],
         task_ignore_result=True,
     )
+    register_auth_tasks(celery_app, services)
     register_billing_tasks(celery_app, services)
     register_scheduler_tasks(celery_app, services)
     return celery_app

@@ -1,9 +1,25 @@
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Engine,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    create_engine,
+    literal,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
 from dawnleaf.settings import DatabaseSettings
@@ -36,6 +52,15 @@ class Base(DeclarativeBase):
             ),
         },
     )
+
+    def set_columns(self, values: Mapping[str, object]) -> None:
+        for column_name, value in values.items():
+            setattr(self, column_name, value)
+
+
+def match_any_id(column: SQLColumnExpression[UUID], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, but with one array parameter: a statement takes at most 65,535."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:

@@ -6,9 +6,11 @@ from typing import Annotated
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+WITHOUT_NUL_PATTERN = r"^[^\x00]*$"
+
 # PostgreSQL cannot store NUL or a lone surrogate. The pattern refuses the first, and Pydantic
 # refuses the second in any constrained string. Lengths count code points after trimming.
-TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=WITHOUT_NUL_PATTERN)]
 
 # The bounds keep a value representable as a `datetime` after conversion to any timezone.
 Timestamp = Annotated[

@@ -13,10 +13,11 @@ from dawnleaf.metadata import metadata
 from dawnleaf.services import Services
 from dev.databases import create_temporary_storage, delete_redis_keys
 from dev.fake_ai_client import FakeAiClient
+from dev.fake_mailer import FakeMailer
 from dev.fake_push_gateway import FakePushGateway
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from tests.factories import create_user
-from tests.support.fakes import FakeClock, FakeEventPublisher, FakeMailer, FakeTaskQueue
+from tests.support.fakes import FakeClock, FakeEventPublisher, FakeTaskQueue
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 hypothesis_settings.load_profile("seeded")

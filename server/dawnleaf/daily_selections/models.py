@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from dawnleaf.database import Base, UserForeignKey
 
+SELECTION_SIZE = 5
+
 
 class DailySelection(Base):
     """The Tips of the Day of one user on one local date."""

@@ -32,5 +32,6 @@ def lock_user(session: Session, user_id: UUID) -> User:
     return user
 
 
-def find_user_by_email(session: Session, email: str) -> User | None:
-    return session.scalar(select(User).where(User.email == email))
+def find_user_by_email(session: Session, email: str, *, for_update: bool = False) -> User | None:
+    query = select(User).where(User.email == email)
+    return session.scalar(query.with_for_update(key_share=True) if for_update else query)

@@ -21,14 +21,6 @@ class FakeClock:
         self._now += timedelta(**duration)
 
 
-class FakeMailer:
-    def __init__(self):
-        self.sent_mails = []
-
-    async def send_mail(self, mail):
-        self.sent_mails.append(mail)
-
-
 class FakeEventPublisher:
     def __init__(self):
         self.changed_user_ids = []

@@ -1,0 +1,59 @@
+"""The rate-limited check of an e-mail address and password."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy.orm import Session
+
+from dawnleaf.auth.hashing import verify_password
+from dawnleaf.auth.rate_limits import (
+    FAILURES_PER_ADDRESS,
+    SIGN_IN_FAILURES_PER_EMAIL,
+    SubjectsByLimit,
+    record_attempt,
+    revert_attempt,
+)
+from dawnleaf.auth.schemas import SignInRequest
+from dawnleaf.error_codes import ErrorCode
+from dawnleaf.errors import UnauthorizedError
+from dawnleaf.services import Services
+from dawnleaf.users.models import User
+from dawnleaf.users.queries import find_user_by_email, lock_user
+
+
+class InvalidCredentialsError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+
+
+@contextmanager
+def limit_failures(services: Services, subjects: SubjectsByLimit) -> Iterator[None]:
+    """Count the block as a failed attempt if it raises. Enter it outside any transaction."""
+    with services.session_factory.begin() as session:
+        record_attempt(session, services.settings, subjects=subjects, now=services.clock.get_now())
+    yield
+    with services.session_factory.begin() as session:
+        revert_attempt(session, services.settings, subjects=subjects)
+
+
+def authenticate_user(
+    services: Services, *, credentials: SignInRequest, client_address: str
+) -> User:
+    """Return the user with these credentials. No connection is held while bcrypt runs."""
+    subjects = {FAILURES_PER_ADDRESS: client_address, SIGN_IN_FAILURES_PER_EMAIL: credentials.email}
+    with limit_failures(services, subjects):
+        with services.session_factory.begin() as session:
+            user = find_user_by_email(session, credentials.email)
+        password_hash = user.password_hash if user else None
+        is_valid = verify_password(services.settings, credentials.password, password_hash)
+        if user is None or not is_valid:
+            raise InvalidCredentialsError
+    return user
+
+
+def lock_authenticated_user(session: Session, authenticated_user: User) -> User:
+    """Lock the result of `authenticate_user`, unless a password reset has committed since."""
+    locked_user = lock_user(session, authenticated_user.id)
+    if locked_user.password_hash != authenticated_user.password_hash:
+        raise InvalidCredentialsError
+    return locked_user

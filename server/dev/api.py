@@ -1,0 +1,13 @@
+"""The development API, with fakes and `/dev` routes: `uvicorn dev.api:app`."""
+
+from dawnleaf.app import create_app
+from dawnleaf.logs import configure_logging
+from dev import billing_router, daily_job_router, fake_mailer
+from dev.services import create_dev_services
+from dev.settings import DevSettings
+
+configure_logging()
+app = create_app(create_dev_services(DevSettings()))
+app.include_router(fake_mailer.router)
+app.include_router(billing_router.router)
+app.include_router(daily_job_router.router)
