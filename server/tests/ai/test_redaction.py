@@ -26,7 +26,7 @@ from dawnleaf.ai.redaction import redact_contact_details, redact_full_name, reda
         "+49 (0)30 23125 042",
         "01 99 00 12 34",
         "202 555 0143 202 555 0144",
-        "０９０－１２３４－５６７８",
+        "\N{FULLWIDTH DIGIT ZERO}90\N{FULLWIDTH HYPHEN-MINUS}1234\N{EN DASH}5678",
     ],
 )
 def test_contact_detail_is_removed(contact_detail):
@@ -67,7 +67,7 @@ def test_text_without_contact_details_is_unchanged(text):
         ("José Núñez", "jose nunez"),
         ("José Núñez", "Jose\u0301 Nu\u0301n\u0303ez"),
         ("Anna Strauß", "ANNA STRAUSS"),
-        ("Mary-Jane O'Neil", "mary jane o’neil"),
+        ("Mary-Jane O'Neil", "mary jane o\N{RIGHT SINGLE QUOTATION MARK}neil"),
         ("Priya", "priya"),
         ("A+B [x]", "a+b [x]"),
     ],
