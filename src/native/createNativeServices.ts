@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {Platform, Share} from 'react-native';
 import {getVersion} from 'react-native-device-info';
@@ -14,6 +13,7 @@ import {links} from './links';
 import {createNetworkMonitor} from './networkMonitor';
 import {createPushGateway} from './pushGateway';
 import {createReminders} from './reminders';
+import {createStorage} from './storage';
 import {createTokenStore} from './tokenStore';
 
 interface BuildSettings extends AppConfig {
@@ -24,7 +24,7 @@ interface BuildSettings extends AppConfig {
 export function createNativeServices(settings: BuildSettings): Services {
   const crashReporter = createCrashReporter(settings.sentryDsn);
   const apiUrl = settings.apiUrl.replace(/\/$/, '');
-  const storage = createAsyncStorage('dawnleaf');
+  const storage = createStorage();
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
   return {

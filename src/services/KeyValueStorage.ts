@@ -1,4 +1,4 @@
-/** `setMany` and `removeMany` are each atomic, but not together. */
+/** `setMany` is atomic, and so is `removeMany` for up to 999 keys, but not together. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
