@@ -1,0 +1,37 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {selectUndoableMutationId} from '../snackbar/selectors';
+import type {RootState} from '../types';
+import {isRejected} from './mutations';
+import type {Mutation} from './mutations';
+import {mutationAdapter} from './slice';
+
+const {selectAll: selectMutations} = mutationAdapter.getSelectors(
+  (state: RootState) => state.queue,
+);
+
+/** The mutations that selectors apply on top of the server's rows. */
+export const selectAppliedMutations = createSelector(
+  [selectMutations],
+  mutations => mutations.filter(mutation => !isRejected(mutation)),
+);
+
+export const selectPendingMutations = createSelector(
+  [selectAppliedMutations],
+  mutations => mutations.filter(mutation => !mutation.isAcknowledged),
+);
+
+export const selectAcknowledgedMutations = createSelector(
+  [selectAppliedMutations],
+  mutations => mutations.filter(mutation => mutation.isAcknowledged),
+);
+
+export const selectRejectedMutations = createSelector(
+  [selectMutations],
+  mutations => mutations.filter(isRejected),
+);
+
+/** The next mutation to send. No later mutation depends on a deletion in its Undo period. */
+export function selectNextMutation(state: RootState): Mutation | undefined {
+  const undoableId = selectUndoableMutationId(state);
+  return selectPendingMutations(state).find(({id}) => id !== undoableId);
+}

@@ -1,0 +1,45 @@
+import type {Unsubscribe} from '../services/Unsubscribe';
+import {syncNow} from '../store/sync/thunks';
+import type {AppThunk} from '../store/types';
+import {computeBackoffDelay} from './backoff';
+import {startTimer} from './watchState';
+
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+/** Keeps a connection to `/events` open until the returned function is called. */
+export const subscribeToEvents =
+  (): AppThunk<Unsubscribe> =>
+  (dispatch, _getState, {services, authSession}) => {
+    const url = `${services.config.apiUrl.replace(/^http/, 'ws')}/events`;
+    let failureCount = 0;
+    /** Closes the socket, or cancels the timer that would reconnect it. */
+    let disconnect: Unsubscribe;
+
+    function connect(): void {
+      const socket = new WebSocket(url);
+      const accessToken = authSession.account?.tokens.accessToken ?? '';
+      socket.onopen = () => socket.send(JSON.stringify({accessToken}));
+      // `ready` needs a sync as `changed` does, for the changes made while disconnected.
+      socket.onmessage = () => {
+        failureCount = 0;
+        dispatch(syncNow());
+      };
+      socket.onclose = ({code}) => {
+        if (code === UNAUTHORIZED_CLOSE_CODE) {
+          // If the refresh fails, the next connection is refused and tries it again.
+          authSession.refreshTokens(accessToken).catch(() => undefined);
+        }
+        failureCount += 1;
+        disconnect = startTimer(connect, computeBackoffDelay(failureCount));
+      };
+      disconnect = () => {
+        socket.onopen = null;
+        socket.onmessage = null;
+        socket.onclose = null;
+        socket.close();
+      };
+    }
+
+    connect();
+    return () => disconnect();
+  };
