@@ -1,6 +1,7 @@
 import re
 import time
 from collections.abc import Sequence
+from itertools import cycle
 from random import Random
 
 from redis import Redis
@@ -66,29 +67,38 @@ def compose_insights(
     tips: Sequence[SourceTip], age: int | None, occupation: str | None, interests: Sequence[str]
 ) -> list[GeneratedInsight]:
     """Return insights that each quote one of `tips` and end with the action of its topic."""
-    unused_topics = [*TOPICS, *FALLBACK_TOPICS]
     insights = []
-    for index in range(INSIGHT_COUNT):
-        tip = tips[index % len(tips)]
-        topic = next(topic for topic in unused_topics if _matches_topic(tip.text, topic))
-        unused_topics.remove(topic)
+    for index, (topic, source_tips) in enumerate(_assign_topics(tips)):
         opening = INSIGHT_OPENINGS[index].format(
-            tip=tip.text,
-            work=f"your {occupation.lower()} role" if occupation else "a full working day",
-            interest=interests[index % len(interests)].lower() if interests else "reading",
+            tip=source_tips[0].text,
+            work=_describe_work(occupation),
+            interest=interests[index // 2 % len(interests)].lower() if interests else "reading",
             experience=f"At {age}," if age else "By now",
         )
-        related_tips = [
-            other for other in tips[INSIGHT_COUNT:] if _matches_topic(other.text, topic)
-        ]
-        insights.append(
-            GeneratedInsight(
-                title=topic.insight_title,
-                body=f"{opening} {topic.insight_action}"[:MAX_INSIGHT_BODY_LENGTH],
-                source_tip_ids=[source.id for source in [tip, *related_tips[:1]]],
-            )
-        )
+        body = f"{opening} {topic.insight_action}"[:MAX_INSIGHT_BODY_LENGTH]
+        source_tip_ids = [tip.id for tip in source_tips]
+        insights.append(GeneratedInsight(topic.insight_title, body, source_tip_ids))
     return insights
+
+
+def _assign_topics(tips: Sequence[SourceTip]) -> list[tuple[Topic, list[SourceTip]]]:
+    """Return `INSIGHT_COUNT` distinct topics with up to two tips each, keyword matches first."""
+    tips_by_topic: dict[Topic, list[SourceTip]] = {}
+    for tip in tips:
+        if topic := next((topic for topic in TOPICS if _matches_topic(tip.text, topic)), None):
+            tips_by_topic.setdefault(topic, []).append(tip)
+    quoted_tips = [topic_tips[0] for topic_tips in tips_by_topic.values()]
+    unquoted_first = sorted(tips, key=lambda tip: tip in quoted_tips)
+    for topic, tip in zip(FALLBACK_TOPICS, cycle(unquoted_first)):
+        tips_by_topic[topic] = [tip]
+    return [(topic, topic_tips[:2]) for topic, topic_tips in tips_by_topic.items()][:INSIGHT_COUNT]
+
+
+def _describe_work(occupation: str | None) -> str:
+    if not occupation:
+        return "on a full day"
+    article = "an" if occupation[0].lower() in "aeiou" else "a"
+    return f"as {article} {occupation.lower()}"
 
 
 def _matches_topic(text: str, topic: Topic) -> bool:

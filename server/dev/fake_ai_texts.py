@@ -15,7 +15,7 @@ class Topic:
 
 TOPICS = (
     Topic(
-        r"habit|small|routine|practi[cs]e|daily|atomic|start",
+        r"habit|small|routine|practi[cs]e|daily|atomic|tiny",
         "Make it too small to skip",
         "Take one thing you keep postponing, shrink it to two minutes, and do it before lunch.",
         (
@@ -35,7 +35,7 @@ TOPICS = (
         ),
     ),
     Topic(
-        r"cost|price|money|spend|wealth|rich|expense|walden",
+        r"cost|price|money|wallet|wealth|rich|expense|walden",
         "Count the cost in hours",
         "Pick one standing commitment today, add up the hours it takes in a month, "
         "and decide whether you would still buy it.",
@@ -46,7 +46,7 @@ TOPICS = (
         ),
     ),
     Topic(
-        r"react|anger|angry|control|judg|opinion|calm|stoic|meditat|worry|fear",
+        r"react|anger|angry|control|judg|impression|annoy|calm|stoic|meditat|worry|fear",
         "Write the facts before the reply",
         "When something stings today, write one line on what happened and one on what you "
         "assumed. Answer only the first.",
@@ -57,7 +57,7 @@ TOPICS = (
         ),
     ),
     Topic(
-        r"word|writ|sentence|style|simpl|cut|essential|less",
+        r"draft|paragraph|sentence|style|simpl|cut|essential|every word",
         "Say it in half the words",
         "Before you send your longest message today, cut it by half and put the request first.",
         (
@@ -67,7 +67,7 @@ TOPICS = (
         ),
     ),
     Topic(
-        r"listen|people|friend|other|kind|prais|conversation|influence",
+        r"listen|friend|other person|argument|objection|prais|conversation|influence",
         "Ask one more question",
         "In your next conversation, hold back your own view until you have asked two questions.",
         (
@@ -77,7 +77,7 @@ TOPICS = (
         ),
     ),
     Topic(
-        r"time|hour|minute|life|week|tomorrow|postpon|busy",
+        r"hour|minute|week|calendar|retire|postpon|busy|shortness",
         "Book an evening for yourself",
         "Open your calendar now and keep ninety minutes this week for something "
         "nobody is asking you to do.",
@@ -88,7 +88,7 @@ TOPICS = (
         ),
     ),
     Topic(
-        r"learn|read|think|mistake|fail|question|know|mind|decid",
+        r"thinking|mistake|fail|lapse|beginner|wrong|mindset",
         "Turn a mistake into a rule",
         "Tonight, write down one thing that went wrong and the rule that would have prevented it.",
         (
@@ -97,9 +97,19 @@ TOPICS = (
             "Note what would change your mind while you are still sure.",
         ),
     ),
+    Topic(
+        r"priorit|project|goal|commit|strateg|art of war",
+        "Finish one thing, drop another",
+        "List what you have open today. Give one item a finish date and cross another off.",
+        (
+            "Keep no more than three projects open. Finish one before you start another.",
+            "Decide in advance what result would make you stop.",
+            "Judge a goal by whether you want its ordinary days, not just its last one.",
+        ),
+    ),
 )
 
-# For tips that match none of TOPICS. An empty pattern matches any text.
+# For tips that match none of TOPICS.
 FALLBACK_TOPICS = (
     Topic(
         "",
@@ -124,8 +134,9 @@ FALLBACK_TOPICS = (
 )
 
 INSIGHT_OPENINGS = (
-    "“{tip}” That is easy to lose sight of in {work}, where the urgent things speak first.",
-    "You saved this for a reason: “{tip}” It holds for {interest} as much as for work.",
+    "“{tip}” That is easy to forget {work}, when the urgent things speak first.",
+    "You saved this for a reason: “{tip}” It is as true of {interest} as it is of work.",
     "{experience} you know that agreeing with an idea is the easy part. “{tip}”",
-    "Think of what {interest} has taught you about patience, then read this again: “{tip}”",
+    "Your interest in {interest} has shown you what steady practice does. "
+    "This deserves the same: “{tip}”",
 )
