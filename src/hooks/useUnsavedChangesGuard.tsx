@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {ConfirmDialog} from '../components/ConfirmDialog';
 
 interface UnsavedChangesGuard {
@@ -29,6 +30,7 @@ export function useUnsavedChangesGuard(
     if (isRemovalAllowed.current) {
       navigation.dispatch(data.action);
     } else {
+      Keyboard.dismiss();
       setBlockedAction(data.action);
     }
   });

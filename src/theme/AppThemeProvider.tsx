@@ -4,8 +4,8 @@ import {
   type CreateThemeOptions,
   type ThemeMode,
 } from '@rneui/themed';
-import type {ReactNode} from 'react';
-import {useColorScheme} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {Appearance, useColorScheme} from 'react-native';
 import {useAppSelector} from '../store/hooks';
 import {selectAppearance} from '../store/preferences/selectors';
 import {palettes} from './colors';
@@ -35,6 +35,11 @@ export function AppThemeProvider({children}: AppThemeProviderProps): ReactNode {
   const appearance = useAppSelector(selectAppearance);
   const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
   const mode = appearance === 'system' ? systemMode : appearance;
+
+  // System pickers and sheets follow the app's native color scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
 
   return <ThemeProvider theme={THEMES[mode]}>{children}</ThemeProvider>;
 }
