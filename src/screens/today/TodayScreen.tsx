@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {CollapsingHeaderScrollView} from '../../components/CollapsingHeaderScrollView';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {Screen} from '../../components/Screen';
+import {SyncRefreshControl} from '../../components/SyncRefreshControl';
+import {sizes, spacing, useColors} from '../../theme';
+import {TodayContent} from './TodayContent';
+import {TodayHeader} from './TodayHeader';
+
+export function TodayScreen(): ReactNode {
+  const {t} = useTranslation();
+  const colors = useColors();
+
+  return (
+    <Screen>
+      <CollapsingHeaderScrollView
+        refreshControl={<SyncRefreshControl tintColor={colors.onHeader} />}
+        header={
+          <>
+            <TodayHeader />
+            <OfflineBanner />
+          </>
+        }
+        collapsedHeader={
+          <View aria-hidden>
+            <View style={styles.titleBar}>
+              <AppText variant="sectionTitle" color="onHeader">
+                {t('common.routes.Today')}
+              </AppText>
+            </View>
+            <OfflineBanner />
+          </View>
+        }>
+        <TodayContent />
+      </CollapsingHeaderScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleBar: {
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+});
