@@ -18,11 +18,13 @@ from dawnleaf.imports.router import router as imports_router
 from dawnleaf.library.router import router as library_router
 from dawnleaf.services import Services
 from dawnleaf.sync.router import router as sync_router
+from dawnleaf.users.deletion_page import router as deletion_page_router
 from dawnleaf.users.router import router as users_router
 
 ROUTERS = (
     auth_router,
     users_router,
+    deletion_page_router,
     library_router,
     sync_router,
     daily_selections_router,

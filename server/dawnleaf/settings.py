@@ -3,18 +3,20 @@
 from typing import TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
 class DatabaseSettings(BaseSettings):
-    database_url: str = Field(repr=False)
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
 
 
 class Settings(DatabaseSettings):
-    redis_url: str = Field(repr=False)
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "dawnleaf:"
     secret_key: SecretStr = Field(min_length=32)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)

@@ -37,10 +37,10 @@ class BookUpsert(Schema):
 
 class BookPatch(Schema):
     title: BookTitle | MISSING = MISSING
-    author: BookAuthor | None | MISSING = MISSING
+    author: BookAuthor | MISSING | None = MISSING
     status: BookStatus | MISSING = MISSING
-    started_on: date | None | MISSING = MISSING
-    finished_on: date | None | MISSING = MISSING
+    started_on: date | MISSING | None = MISSING
+    finished_on: date | MISSING | None = MISSING
     is_paused: bool | MISSING = MISSING
 
 
@@ -73,9 +73,9 @@ class TipUpsert(Schema):
 class TipPatch(Schema):
     book_id: UUID | MISSING = MISSING
     text: TipText | MISSING = MISSING
-    highlight_text: HighlightText | None | MISSING = MISSING
-    note: TipNote | None | MISSING = MISSING
-    source_location: SourceLocation | None | MISSING = MISSING
+    highlight_text: HighlightText | MISSING | None = MISSING
+    note: TipNote | MISSING | None = MISSING
+    source_location: SourceLocation | MISSING | None = MISSING
     is_favorite: bool | MISSING = MISSING
     is_hidden: bool | MISSING = MISSING
 

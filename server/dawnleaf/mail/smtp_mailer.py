@@ -15,7 +15,7 @@ SMTP_TIMEOUT_SECONDS = 20
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_")
+    model_config = SettingsConfigDict(env_prefix="SMTP_", env_ignore_empty=True)
 
     host: str
     port: int = 587

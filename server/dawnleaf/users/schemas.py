@@ -47,7 +47,7 @@ class UserRead(Schema):
 class UserPatch(Schema):
     name: UserName | MISSING = MISSING
     date_of_birth: date | MISSING = MISSING
-    occupation: Occupation | None | MISSING = MISSING
+    occupation: Occupation | MISSING | None = MISSING
     interests: Interests | MISSING = MISSING
     timezone: TimezoneName | MISSING = MISSING
     reminder_time: ReminderTime | MISSING = MISSING
