@@ -3,13 +3,7 @@ import type {Book, Tip, TipWithBook} from '../../api/models';
 import {selectAppliedMutations} from '../queue/selectors';
 import {selectIsSyncBlocked} from '../sync/selectors';
 import type {RootState} from '../types';
-import {
-  applyChanges,
-  applyMutations,
-  buildBook,
-  EMPTY_ROWS,
-  findTip,
-} from './rows';
+import {applyChanges, applyMutations, buildBook, findTip} from './rows';
 import type {LibraryRows} from './rows';
 import type {PullProgress} from './slice';
 
