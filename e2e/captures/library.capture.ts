@@ -51,7 +51,9 @@ test('first pull in progress', async ({page, account}) => {
     /\/sync\?/,
     async route => {
       const response = await route.fetch();
-      await route.fulfill({json: {...(await response.json()), hasMore: true}});
+      await route.fulfill({
+        json: {...(await response.json()), hasMore: true, remainingCount: 6},
+      });
     },
     {times: 1},
   );

@@ -31,6 +31,7 @@ export function BookPickerRow({
         <MatchedText
           variant="bookTitle"
           numberOfLines={2}
+          style={styles.text}
           text={book.title}
           searchTerms={searchTerms}
         />
@@ -39,6 +40,7 @@ export function BookPickerRow({
             variant="secondary"
             color="textSecondary"
             numberOfLines={1}
+            style={styles.text}
             text={book.author}
             searchTerms={searchTerms}
           />
@@ -58,4 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   texts: {flex: 1},
+  // Keeps a right-to-left title beside its cover.
+  text: {textAlign: 'left'},
 });

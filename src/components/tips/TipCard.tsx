@@ -6,10 +6,10 @@ import {sizes, spacing} from '../../theme';
 import {AppText} from '../AppText';
 import {BookCover} from '../BookCover';
 import {Card} from '../Card';
-import {MatchedText} from '../MatchedText';
 import {Touchable} from '../Touchable';
 import {TipActions} from './TipActions';
-import {TipDetails} from './TipDetails';
+import {TipContent} from './TipContent';
+import {TipMetadata} from './TipMetadata';
 
 interface TipCardProps extends TipWithBook {
   /** Uses the smaller type size of long lists. */
@@ -24,26 +24,24 @@ export const TipCard = memo(
 
     return (
       <Card testID="tip-card" style={styles.card}>
-        <MatchedText
-          testID="tip-text"
-          variant={isCompact ? 'tipCompact' : 'tip'}
-          color={tip.isHidden ? 'textSecondary' : 'text'}
-          text={tip.text}
-          searchTerms={searchTerms}
-        />
-        <TipDetails tip={tip} searchTerms={searchTerms} />
+        <TipContent tip={tip} isCompact={isCompact} searchTerms={searchTerms} />
+        <TipMetadata tip={tip} />
         <View style={styles.footer}>
           <Touchable
             onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
             style={styles.book}>
             <BookCover title={book.title} width={24} />
             <View style={styles.bookTexts}>
-              <AppText variant="captionStrong" numberOfLines={1}>
+              <AppText
+                variant="captionStrong"
+                style={styles.bookText}
+                numberOfLines={1}>
                 {book.title}
               </AppText>
               {book.author !== null && (
                 <AppText
                   variant="caption"
+                  style={styles.bookText}
                   color="textSecondary"
                   numberOfLines={1}>
                   {book.author}
@@ -69,4 +67,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   bookTexts: {flex: 1},
+  bookText: {textAlign: 'left'},
 });

@@ -34,6 +34,8 @@ export function BookDetailScreen({
   );
   useBookHeaderActions(book, showDeleteDialog);
 
+  const handleAddTip = (): void => navigation.navigate('TipEditor', {bookId});
+
   const handleDeleteConfirm = async (): Promise<void> => {
     setIsDeleting(true);
     try {
@@ -67,12 +69,23 @@ export function BookDetailScreen({
   return (
     <Screen
       header={<OfflineBanner />}
+      footer={
+        tipCount === 0 && (
+          <Button
+            icon="plus"
+            label={t('library.bookDetail.addTip')}
+            onPress={handleAddTip}
+          />
+        )
+      }
       floatingButton={
-        <FloatingButton
-          label={t('library.bookDetail.addTip')}
-          text={t('library.bookDetail.addTipShort')}
-          onPress={() => navigation.navigate('TipEditor', {bookId})}
-        />
+        tipCount > 0 && (
+          <FloatingButton
+            label={t('library.bookDetail.addTip')}
+            text={t('library.bookDetail.addTipShort')}
+            onPress={handleAddTip}
+          />
+        )
       }>
       <BookTipList book={book} />
       <ConfirmDialog

@@ -48,6 +48,7 @@ export const BookRow = memo(
               testID="book-title"
               variant="bookTitle"
               numberOfLines={2}
+              style={styles.text}
               text={book.title}
               searchTerms={searchTerms}
             />
@@ -56,6 +57,7 @@ export const BookRow = memo(
                 variant="secondary"
                 color="textSecondary"
                 numberOfLines={1}
+                style={styles.text}
                 text={book.author}
                 searchTerms={searchTerms}
               />
@@ -92,8 +94,11 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.md,
     padding: spacing.md,
     paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
   },
   texts: {flex: 1},
+  // Keeps a right-to-left title beside its cover.
+  text: {textAlign: 'left'},
   metadata: {
     flexDirection: 'row',
     flexWrap: 'wrap',

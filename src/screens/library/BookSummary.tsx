@@ -31,6 +31,7 @@ export function BookSummary({book}: BookSummaryProps): ReactNode {
         <View style={styles.texts}>
           <AppText
             role="heading"
+            numberOfLines={6}
             variant={
               book.title.length > MAX_LARGE_TITLE_LENGTH
                 ? 'bookTitle'
@@ -39,7 +40,9 @@ export function BookSummary({book}: BookSummaryProps): ReactNode {
             {book.title}
           </AppText>
           {book.author !== null && (
-            <AppText color="textSecondary">{book.author}</AppText>
+            <AppText color="textSecondary" numberOfLines={2}>
+              {book.author}
+            </AppText>
           )}
           <View style={styles.metadata}>
             <View>

@@ -10,11 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {TipWithBook} from '../../api/models';
-import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {TipActions} from '../../components/tips/TipActions';
-import {TipDetails} from '../../components/tips/TipDetails';
-import {Touchable} from '../../components/Touchable';
+import {TipContent} from '../../components/tips/TipContent';
+import {TipMetadata} from '../../components/tips/TipMetadata';
 import {useAppDispatch} from '../../store/hooks';
 import {discardTip} from '../../store/library/thunks';
 import {MOTION_DURATION_MS, spacing} from '../../theme';
@@ -57,30 +56,25 @@ export const BookTipRow = memo(({tip, book}: TipWithBook): ReactNode => {
     <Animated.View style={[styles.row, animatedStyle]}>
       <SwipeToDelete itemId={tip.id} onDelete={handleDelete}>
         <Card testID="tip-row" style={styles.card}>
-          <Touchable
-            accessibilityHint={t('library.tip.editHint')}
-            accessibilityActions={[
-              {name: 'delete', label: t('library.tip.delete')},
-            ]}
-            onAccessibilityAction={({nativeEvent}) =>
-              nativeEvent.actionName === 'delete' && handleDelete()
-            }
-            onPress={() => navigation.navigate('TipEditor', {tipId: tip.id})}
-            style={styles.textButton}>
-            <AppText
-              variant="tipCompact"
-              color={tip.isHidden ? 'textSecondary' : 'text'}>
-              {tip.text}
-            </AppText>
-          </Touchable>
-          <TipDetails tip={tip} />
+          <TipContent
+            tip={tip}
+            isCompact
+            buttonProps={{
+              accessibilityHint: t('library.tip.editHint'),
+              accessibilityActions: [
+                {name: 'delete', label: t('library.tip.delete')},
+              ],
+              onAccessibilityAction: ({nativeEvent}) =>
+                nativeEvent.actionName === 'delete' && handleDelete(),
+              onPress: () => navigation.navigate('TipEditor', {tipId: tip.id}),
+              style: styles.textButton,
+            }}
+          />
           <View style={styles.footer}>
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              style={styles.date}>
-              {formatDate(tip.createdAt)}
-            </AppText>
+            <TipMetadata
+              tip={tip}
+              fallbackCaption={formatDate(tip.createdAt)}
+            />
             <TipActions tip={tip} book={book} onDelete={handleDelete} />
           </View>
         </Card>
@@ -101,6 +95,10 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     marginBottom: -spacing.sm,
   },
-  footer: {flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm},
-  date: {flex: 1},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.sm,
+  },
 });

@@ -15,12 +15,18 @@ const STATUS_FILTERS: StatusFilter[] = ['all', 'reading', 'read'];
 const SORTS: LibrarySort[] = ['recent', 'title', 'author'];
 
 interface LibraryFiltersProps {
+  /** Hides the chips, which leaves more room for results above the keyboard. */
+  isSearching: boolean;
   statusFilter: StatusFilter;
   onStatusFilterChange: (statusFilter: StatusFilter) => void;
 }
 
 export const LibraryFilters = memo(
-  ({statusFilter, onStatusFilterChange}: LibraryFiltersProps): ReactNode => {
+  ({
+    isSearching,
+    statusFilter,
+    onStatusFilterChange,
+  }: LibraryFiltersProps): ReactNode => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
@@ -29,7 +35,7 @@ export const LibraryFilters = memo(
     const sortLabel = t(`library.sort.${selectedSort}`);
 
     return (
-      <View>
+      <View style={isSearching && styles.withoutChips}>
         <SegmentedControl
           options={STATUS_FILTERS.map(value => ({
             value,
@@ -38,21 +44,23 @@ export const LibraryFilters = memo(
           value={statusFilter}
           onChange={onStatusFilterChange}
         />
-        <View style={styles.chips}>
-          <Chip
-            isOutlined
-            leadingIcon="heart-outline"
-            label={t('library.favorites.button')}
-            onPress={() => navigation.navigate('Favorites')}
-          />
-          <Chip
-            isOutlined
-            leadingIcon="swap-vertical"
-            label={sortLabel}
-            accessibilityLabel={t('library.sort.button', {order: sortLabel})}
-            onPress={() => setIsSortMenuVisible(true)}
-          />
-        </View>
+        {!isSearching && (
+          <View style={styles.chips}>
+            <Chip
+              isOutlined
+              leadingIcon="heart-outline"
+              label={t('library.favorites.button')}
+              onPress={() => navigation.navigate('Favorites')}
+            />
+            <Chip
+              isOutlined
+              leadingIcon="swap-vertical"
+              label={sortLabel}
+              accessibilityLabel={t('library.sort.button', {order: sortLabel})}
+              onPress={() => setIsSortMenuVisible(true)}
+            />
+          </View>
+        )}
         <ActionSheet
           isVisible={isSortMenuVisible}
           title={t('library.sort.heading')}
@@ -69,6 +77,7 @@ export const LibraryFilters = memo(
 );
 
 const styles = StyleSheet.create({
+  withoutChips: {marginBottom: spacing.md},
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

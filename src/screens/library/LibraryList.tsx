@@ -17,6 +17,8 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
 import {SectionHeader} from '../../components/SectionHeader';
 import {SyncRefreshControl} from '../../components/SyncRefreshControl';
+import {useAppSelector} from '../../store/hooks';
+import {selectLibrarySort} from '../../store/preferences/selectors';
 import {spacing} from '../../theme';
 import {parseSearchTerms} from '../../utils/searchText';
 import {BookRow} from './BookRow';
@@ -38,7 +40,9 @@ export const LibraryList = memo(
     const listRef = useRef<FlashListRef<LibraryItem>>(null);
     const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
     const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
-    const items = useLibraryItems(searchTerms, statusFilter);
+    const isSearching = searchTerms.length > 0;
+    const sort = useAppSelector(selectLibrarySort);
+    const items = useLibraryItems(searchTerms, statusFilter, sort);
 
     useScrollToTop(listRef);
     useEffect(() => listRef.current?.scrollToTop(), [searchTerms]);
@@ -69,6 +73,8 @@ export const LibraryList = memo(
 
     return (
       <FlashList
+        // Recycled rows keep their old focus order, so a new sort remounts the list.
+        key={sort}
         ref={listRef}
         testID="library-list"
         data={items}
@@ -77,17 +83,20 @@ export const LibraryList = memo(
         renderItem={renderItem}
         ListHeaderComponent={
           <LibraryFilters
+            isSearching={isSearching}
             statusFilter={statusFilter}
             onStatusFilterChange={setStatusFilter}
           />
         }
         ListEmptyComponent={
-          <NoMatchesView
-            isSearching={searchTerms.length > 0}
-            statusFilter={statusFilter}
-            onClearSearch={() => onQueryChange('')}
-            onClearFilter={() => setStatusFilter('all')}
-          />
+          <View style={styles.emptyState}>
+            <NoMatchesView
+              isSearching={isSearching}
+              statusFilter={statusFilter}
+              onClearSearch={() => onQueryChange('')}
+              onClearFilter={() => setStatusFilter('all')}
+            />
+          </View>
         }
         refreshControl={<SyncRefreshControl />}
         keyboardShouldPersistTaps="handled"
@@ -101,5 +110,6 @@ export const LibraryList = memo(
 
 const styles = StyleSheet.create({
   content: {padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE},
+  emptyState: {paddingTop: spacing.xl},
   heading: {paddingTop: spacing.xs, paddingBottom: spacing.md},
 });

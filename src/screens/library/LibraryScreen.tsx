@@ -32,10 +32,12 @@ export function LibraryScreen(): ReactNode {
     <Screen
       header={header}
       floatingButton={
-        <FloatingButton
-          label={t('library.addBook')}
-          onPress={() => navigation.navigate('BookEditor')}
-        />
+        query === '' && (
+          <FloatingButton
+            label={t('library.addBook')}
+            onPress={() => navigation.navigate('BookEditor')}
+          />
+        )
       }>
       <LibraryList query={deferredQuery} onQueryChange={setQuery} />
     </Screen>

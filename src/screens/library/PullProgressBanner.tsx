@@ -1,15 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {ProgressBar} from '../../components/ProgressBar';
 import {useAppSelector} from '../../store/hooks';
 import {selectPullProgress} from '../../store/library/selectors';
-import {createThemedStyles, spacing, useColors} from '../../theme';
+import {createThemedStyles, spacing} from '../../theme';
 
-/** Shows the running tip count of a first or multi-page pull. */
+/** Shows the progress of a pull that has several pages. */
 export function PullProgressBanner(): ReactNode {
   const {t} = useTranslation();
-  const colors = useColors();
   const styles = useStyles();
   const progress = useAppSelector(selectPullProgress);
 
@@ -18,23 +18,23 @@ export function PullProgressBanner(): ReactNode {
   }
 
   return (
-    <View role="status" style={styles.banner}>
-      <ActivityIndicator aria-hidden color={colors.primary} />
-      <AppText variant="captionStrong" color="primary" style={styles.text}>
+    <View style={styles.banner}>
+      <AppText variant="captionStrong" color="primary">
         {t('library.loading.progress', {count: progress.tipCount})}
       </AppText>
+      <ProgressBar
+        label={t('library.loading.label')}
+        fraction={progress.fraction}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.card,
   },
-  text: {flex: 1},
 }));

@@ -56,13 +56,17 @@ export function SwipeToDelete({
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={styles.container}>
-      {children}
+      <View collapsable={false} style={isRevealed && styles.inert}>
+        {children}
+      </View>
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   container: {overflow: 'visible'},
+  // The touch that swipes or closes the row must not press its content.
+  inert: {pointerEvents: 'none'},
   action: {width: ACTION_WIDTH, paddingLeft: spacing.sm},
   button: {
     flex: 1,

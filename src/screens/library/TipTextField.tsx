@@ -38,6 +38,8 @@ export function TipTextField({
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       multiline
+      // The input grows, and iOS then scrolls the screen to keep the caret visible.
+      scrollEnabled={false}
       autoFocus={autoFocus}
       autoCapitalize="sentences"
       autoComplete="off"

@@ -46,7 +46,12 @@ export function useBookHeaderActions(
           />
         </View>
       );
-    navigation.setOptions({headerRight: renderActions});
+    navigation.setOptions({
+      // The title only names this screen in the back button's menu.
+      title: book?.title ?? t('library.bookDetail.missingTitle'),
+      headerTitle: '',
+      headerRight: renderActions,
+    });
   }, [book, dispatch, navigation, onDeletePress, t]);
 }
 

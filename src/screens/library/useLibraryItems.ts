@@ -4,7 +4,7 @@ import type {Tip} from '../../api/models';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppSelector} from '../../store/hooks';
 import {selectBooks, selectTips} from '../../store/library/selectors';
-import {selectLibrarySort} from '../../store/preferences/selectors';
+import type {LibrarySort} from '../../store/preferences/slice';
 import {searchBooks, searchTips} from '../../utils/searchLibrary';
 import {sortBooks} from '../../utils/sortBooks';
 import {
@@ -20,6 +20,7 @@ const NO_TIPS: Tip[] = [];
 export function useLibraryItems(
   searchTerms: readonly string[],
   statusFilter: StatusFilter,
+  sort: LibrarySort,
 ): LibraryItem[] {
   const {t} = useTranslation();
   const isSearching = searchTerms.length > 0;
@@ -27,7 +28,6 @@ export function useLibraryItems(
   const allTips = useAppSelector(state =>
     isSearching ? selectTips(state) : NO_TIPS,
   );
-  const sort = useAppSelector(selectLibrarySort);
 
   const filteredBooks = useMemo(
     () =>
