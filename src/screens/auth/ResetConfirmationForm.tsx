@@ -10,6 +10,7 @@ import {PageIntroduction} from '../../components/PageIntroduction';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormSubmission} from '../../hooks/useFormSubmission';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useAppDispatch} from '../../store/hooks';
 import {
   confirmPasswordReset,
@@ -28,6 +29,7 @@ export function ResetConfirmationForm({
 }: ResetConfirmationFormProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isResending, setIsResending] = useState(false);
   const form = useForm({
     resolver: zodResolver(resetConfirmationSchema),
@@ -64,11 +66,13 @@ export function ResetConfirmationForm({
           />
         </>
       }>
-      <PageIntroduction
-        icon="email-fast-outline"
-        title={t('auth.reset.confirmTitle')}
-        message={t('auth.reset.confirmMessage', {email})}
-      />
+      {!isKeyboardVisible && (
+        <PageIntroduction
+          icon="email-fast-outline"
+          title={t('auth.reset.confirmTitle')}
+          message={t('auth.reset.confirmMessage', {email})}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="code"

@@ -61,6 +61,14 @@ export function DeleteAccountScreen({
               message={errorMessage}
             />
           )}
+          {isOnline && bookCount > 0 && (
+            <Button
+              variant="secondary"
+              icon="tray-arrow-up"
+              label={t('settings.deleteAccount.export')}
+              onPress={() => navigation.navigate('Export')}
+            />
+          )}
           <Button
             variant="destructive"
             label={t('settings.deleteAccount.delete')}
@@ -74,7 +82,14 @@ export function DeleteAccountScreen({
         icon="trash-can-outline"
         tone="error"
         title={t('settings.deleteAccount.title')}
-        message={t('settings.deleteAccount.message', {email})}
+        message={t('settings.deleteAccount.message')}
+      />
+      <Notice
+        icon="credit-card-outline"
+        title={t('settings.deleteAccount.subscriptionTitle')}
+        message={t(
+          `settings.deleteAccount.subscriptionMessage.${device.platform}`,
+        )}
       />
       <ListSection>
         <ListRow
@@ -91,23 +106,9 @@ export function DeleteAccountScreen({
         <ListRow
           icon="account-outline"
           title={t('settings.deleteAccount.profile')}
+          subtitle={email}
         />
       </ListSection>
-      <Notice
-        icon="credit-card-outline"
-        title={t('settings.deleteAccount.subscriptionTitle')}
-        message={t(
-          `settings.deleteAccount.subscriptionMessage.${device.platform}`,
-        )}
-      />
-      {bookCount > 0 && (
-        <Button
-          variant="secondary"
-          icon="tray-arrow-up"
-          label={t('settings.deleteAccount.export')}
-          onPress={() => navigation.navigate('Export')}
-        />
-      )}
       <ConfirmDialog
         isVisible={isDialogVisible}
         title={t('settings.deleteAccount.confirmTitle')}

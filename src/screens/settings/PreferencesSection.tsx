@@ -4,6 +4,7 @@ import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';
 import {useServices} from '../../services/ServicesContext';
 import {
+  PUSH_TIME,
   selectNotificationPermission,
   selectReceivesPush,
 } from '../../store/device/selectors';
@@ -13,8 +14,6 @@ import {formatTime} from '../../utils/dateFormats';
 import {AppearanceRow} from './AppearanceRow';
 import {NotificationsOffRow} from './NotificationsOffRow';
 import {ReminderTimeRow} from './ReminderTimeRow';
-
-const PUSH_TIME = '07:00';
 
 export function PreferencesSection(): ReactNode {
   const {t} = useTranslation();

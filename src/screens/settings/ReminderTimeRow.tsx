@@ -5,7 +5,6 @@ import {ListRow} from '../../components/ListRow';
 import {useServices} from '../../services/ServicesContext';
 import {selectIsOnline} from '../../store/device/selectors';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectTipCount} from '../../store/library/selectors';
 import {saveProfile} from '../../store/profile/thunks';
 import {showSnackbar} from '../../store/snackbar/slice';
 import {formatTime} from '../../utils/dateFormats';
@@ -20,7 +19,6 @@ export function ReminderTimeRow({savedTime}: ReminderTimeRowProps): ReactNode {
   const dispatch = useAppDispatch();
   const {DateTimePicker, device} = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  const hasTips = useAppSelector(state => selectTipCount(state) > 0);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pendingTime, setPendingTime] = useState<string | null>(null);
 
@@ -44,9 +42,6 @@ export function ReminderTimeRow({savedTime}: ReminderTimeRowProps): ReactNode {
         <ListRow
           icon="bell-outline"
           title={title}
-          subtitle={
-            hasTips ? undefined : t('settings.preferences.reminderNeedsTips')
-          }
           value={value}
           isDisabled={pendingTime !== null}
           onPress={() => setIsPickerOpen(true)}
