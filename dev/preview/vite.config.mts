@@ -47,6 +47,8 @@ export default defineConfig(({mode}) => ({
   build: {
     outDir: resolve(root, `../../build/preview-${PREVIEW_PORT}`),
     emptyOutDir: true,
+    // Older targets transpile light-dark(), which then ignores an inline color-scheme.
+    cssTarget: 'chrome123',
     reportCompressedSize: false,
     chunkSizeWarningLimit: 5000,
     rolldownOptions: {

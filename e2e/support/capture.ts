@@ -18,7 +18,12 @@ interface CaptureOptions {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    // The title belongs to the preview's page. The phone app has no document.
+    .disableRules('document-title')
+    .analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>
