@@ -200,6 +200,20 @@ describe('history', () => {
     },
   );
 
+  it('keeps a streak of 20 offline days after they sync', async () => {
+    const {device} = await createSyncedDevice();
+    await device.setOnline(false);
+    for (let dayCount = 0; dayCount < 20; dayCount++) {
+      jest.setSystemTime(Date.now() + DAY_MS);
+      await setAppState('active');
+      await device.dispatch(completeToday());
+    }
+
+    await device.setOnline(true);
+
+    expect(device.selectState(selectCurrentStreak)).toBe(20);
+  });
+
   it('counts the tips of an offline selection as seen', async () => {
     const {device} = await createSyncedDevice({tipCount: 20});
     await device.setOnline(false);

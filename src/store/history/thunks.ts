@@ -8,6 +8,7 @@ import {
   ignoreStorageFailure,
   writeCache,
 } from '../persistence/cache';
+import {selectLastSyncedAt} from '../sync/selectors';
 import type {AppThunk} from '../types';
 import {addDays, getMonthRange} from './dates';
 import type {DateRange} from './dates';
@@ -57,9 +58,8 @@ const refreshSelections =
 export const refreshHistory =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const state = getState();
-    const recentRange = {
-      from: addDays(selectLocalDate(state), -RECENT_DAY_COUNT),
-    };
+    const lastSyncedAt = selectLastSyncedAt(state) ?? selectLocalDate(state);
+    const recentRange = {from: addDays(lastSyncedAt, -RECENT_DAY_COUNT)};
     await dispatch(
       refreshSelections(state.history.isComplete ? recentRange : {}),
     );

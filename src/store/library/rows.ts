@@ -1,4 +1,4 @@
-import {createNextState} from '@reduxjs/toolkit';
+import {createNextState, weakMapMemoize} from '@reduxjs/toolkit';
 import type {
   Book,
   LibraryChanges,
@@ -8,10 +8,12 @@ import type {
 } from '../../api/models';
 import type {Mutation} from '../queue/mutations';
 
+export type TipsById = Record<string, Tip> | undefined;
+
 /** Tips are grouped by book, so that a change copies one book's tips and not the library. */
 export interface LibraryRows {
   books: Record<string, Book>;
-  tipsByBookId: Record<string, Record<string, Tip> | undefined>;
+  tipsByBookId: Record<string, TipsById>;
 }
 
 export const EMPTY_ROWS: LibraryRows = {books: {}, tipsByBookId: {}};
@@ -51,8 +53,17 @@ export function findTip(
   return Object.values(tipsByBookId).find(tips => tips?.[tipId])?.[tipId];
 }
 
-export function listTips({tipsByBookId}: LibraryRows): Tip[] {
-  return Object.values(tipsByBookId).flatMap(tips => Object.values(tips ?? {}));
+export const listBookTips = weakMapMemoize((tipsById: TipsById): Tip[] =>
+  Object.values(tipsById ?? {}),
+);
+
+export function listTips(
+  {tipsByBookId}: LibraryRows,
+  isIncluded: (tip: Tip) => boolean = () => true,
+): Tip[] {
+  return Object.values(tipsByBookId).flatMap(tipsById =>
+    listBookTips(tipsById).filter(isIncluded),
+  );
 }
 
 /** Applies server changes. Of two versions of a row the later one wins, and a tombstone always does. */
@@ -65,9 +76,7 @@ export function applyChanges(
   // The previous version of a changed tip is removed, because it can be under another book.
   const outdatedTips =
     changedTips.size + deletedIds.size > 0
-      ? listTips(rows).filter(
-          ({id}) => changedTips.has(id) || deletedIds.has(id),
-        )
+      ? listTips(rows, ({id}) => changedTips.has(id) || deletedIds.has(id))
       : [];
 
   return createNextState(rows, draft => {

@@ -3,17 +3,21 @@ import type {Book, Tip, TipWithBook} from '../../api/models';
 import {selectAppliedMutations} from '../queue/selectors';
 import {selectIsSyncBlocked} from '../sync/selectors';
 import type {RootState} from '../types';
-import {applyChanges, applyMutations, buildBook, findTip} from './rows';
-import type {LibraryRows} from './rows';
+import {
+  applyChanges,
+  applyMutations,
+  buildBook,
+  findTip,
+  listBookTips,
+} from './rows';
+import type {LibraryRows, TipsById} from './rows';
 import type {PullProgress} from './slice';
 
 export type LoadStatus = 'loading' | 'error' | 'ready';
 
-type TipsById = LibraryRows['tipsByBookId'][string];
-
 // Memoized for each book, so that a change recomputes only the book that it touches.
 const summarizeTips = weakMapMemoize((tipsById: TipsById) => {
-  const tips = Object.values(tipsById ?? {});
+  const tips = listBookTips(tipsById);
   return {
     tips,
     favoriteTips: tips.filter(tip => tip.isFavorite),

@@ -86,7 +86,7 @@ export async function appendToLog(
 }
 
 /** Replaces the whole log with `changes`, and returns the new index. */
-export async function rewriteLog(
+export function rewriteLog(
   storage: AccountStorage,
   {index, changes}: LibraryLog,
 ): Promise<LogIndex> {
