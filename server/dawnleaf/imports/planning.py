@@ -1,6 +1,7 @@
 """Compares a parsed file with the user's library, without changing either."""
 
 from dataclasses import dataclass, field
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import select
@@ -69,12 +70,14 @@ def match_books(session: Session, user_id: UUID, records: list[BookRecord]) -> l
 
     saved_ids = {book.id for book in saved_books}
     unmatched_ids = saved_ids - {record.id for record in records}
+    # Records that share a title and author share one iterator, which keeps the search linear.
+    iterate_candidates = cache(lambda title, author: iter(index.find_books(title, author)))
     matched_ids = []
     for record in records:
         if record.id in saved_ids:
             matched_ids.append(record.id)
             continue
-        candidate_ids = index.find_books(record.title, record.author)
+        candidate_ids = iterate_candidates(record.title, record.author)
         matched_id = next((book_id for book_id in candidate_ids if book_id in unmatched_ids), None)
         unmatched_ids.discard(matched_id)
         matched_ids.append(matched_id)

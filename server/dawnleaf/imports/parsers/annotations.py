@@ -6,6 +6,7 @@ from functools import cache
 
 from dawnleaf.imports.comparison import join_tokens
 from dawnleaf.imports.parsers.positions import Position
+from dawnleaf.library.schemas import MAX_NOTE_LENGTH
 
 # Bounds the comparisons for each annotation, so that time stays linear in a file whose
 # annotations all share one position.
@@ -26,7 +27,7 @@ class Annotation:
         # Kindle writes a new entry each time a note is saved, so a later one may extend it.
         if note.startswith(self.note):
             self.note = note
-        elif note not in self.note:
+        elif len(self.note) <= MAX_NOTE_LENGTH and note not in self.note:
             self.note = f"{self.note}\n\n{note}"
 
     def merge_annotation(self, other: "Annotation") -> None:

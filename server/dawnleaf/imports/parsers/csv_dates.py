@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum, auto
 from functools import lru_cache
 
@@ -14,7 +14,7 @@ from dawnleaf.imports.comparison import fold_text
 from dawnleaf.imports.parsed_file import SkippedEntries, SkipReason
 from dawnleaf.imports.parsers.csv_table import Row
 
-DATE_COLUMNS = ("started_on", "finished_on", "lastshown")
+DATE_COLUMNS = ("started_on", "finished_on", "lastshown", "tipcreated", "bookcreated")
 MONTH_COUNT = 12
 MAX_DATE_LENGTH = 60
 YEAR_FIRST_PATTERN = re.compile(r"(\d{4})\D ?(\d\d?)\D ?(\d\d?)(?!\d)")
@@ -60,6 +60,18 @@ def read_date_cell(row: Row, column: str, order: DateOrder, skipped: SkippedEntr
     if parsed_date is None:
         skipped.add_entry(SkipReason.INVALID_DATE, row.get_cell("title"))
     return parsed_date
+
+
+def read_timestamp_cell(
+    row: Row, column: str, order: DateOrder, skipped: SkippedEntries
+) -> datetime | None:
+    """Read an ISO 8601 timestamp, or only the date of one that a spreadsheet has reformatted."""
+    try:
+        timestamp = datetime.fromisoformat(row.get_cell(column).strip().upper())
+    except ValueError:
+        parsed_date = read_date_cell(row, column, order, skipped)
+        return datetime.combine(parsed_date, time(), UTC) if parsed_date else None
+    return timestamp.replace(tzinfo=timestamp.tzinfo or UTC)
 
 
 @lru_cache(maxsize=4096)

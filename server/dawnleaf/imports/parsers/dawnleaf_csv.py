@@ -7,9 +7,9 @@ from pydantic import ValidationError
 
 from dawnleaf.exports.csv_format import BOOK_HEADERS, TIP_HEADERS, unescape_formula
 from dawnleaf.exports.records import BookRecord, TipRecord
-from dawnleaf.imports.comparison import compute_text_key
+from dawnleaf.imports.comparison import compute_text_key, fold_text
 from dawnleaf.imports.parsed_file import FileFormat, ParsedFile, SkippedEntries, SkipReason
-from dawnleaf.imports.parsers.csv_dates import DateOrder, read_date_cell
+from dawnleaf.imports.parsers.csv_dates import DateOrder, read_date_cell, read_timestamp_cell
 from dawnleaf.imports.parsers.csv_table import Row, normalize_label
 from dawnleaf.imports.parsers.text import shorten_text
 from dawnleaf.library.schemas import MAX_TIP_LENGTH
@@ -18,6 +18,8 @@ BOOK_COLUMNS = {name: normalize_label(header) for name, header in BOOK_HEADERS.i
 TIP_COLUMNS = {name: normalize_label(header) for name, header in TIP_HEADERS.items()}
 TEXT_FIELDS = {"title", "author", "text", "highlight_text", "note", "source_location"}
 DATE_FIELDS = {"started_on", "finished_on", "last_shown_on"}
+TIMESTAMP_FIELDS = {"created_at", "updated_at"}
+ENUM_FIELDS = {"status", "source"}
 BOOLEAN_FIELDS = {"is_paused", "is_favorite", "is_hidden"}
 
 
@@ -26,6 +28,9 @@ def parse_dawnleaf_csv(rows: Sequence[Row], date_order: DateOrder) -> ParsedFile
     books: list[BookRecord] = []
     books_by_key: dict[tuple[str, UUID | None], BookRecord] = {}
     for row in rows:
+        if not any(row.get_cell(column) for column in ("status", *TIP_COLUMNS.values())):
+            skipped.add_entry(SkipReason.EMPTY, row.get_cell("title"))
+            continue
         try:
             row_book = BookRecord.model_validate(
                 read_fields(row, BOOK_COLUMNS, date_order, skipped)
@@ -53,13 +58,17 @@ def read_fields(
         if not (cell := row.get_cell(column)):
             continue
         if name in TEXT_FIELDS:
-            fields[name] = unescape_formula(cell)
+            fields[name] = unescape_formula(cell.replace("\x00", ""))
         elif name in DATE_FIELDS:
             fields[name] = read_date_cell(row, column, date_order, skipped)
         elif name in BOOLEAN_FIELDS:
             fields[name] = row.get_boolean(column)
+        elif name in TIMESTAMP_FIELDS:
+            fields[name] = read_timestamp_cell(row, column, date_order, skipped)
+        elif name in ENUM_FIELDS:
+            fields[name] = normalize_label(cell)
         else:
-            fields[name] = cell.strip().lower()
+            fields[name] = fold_text(cell).strip()
     return fields
 
 

@@ -46,26 +46,30 @@ def parse_text(text: str, date_order: DateOrder | None) -> ParsedFile:
     if re.match(r"\s*\{", text):
         return parse_json(load_json_object(text))
 
-    # CSV comes before the Kindle formats, because a cell may quote their markers.
     header = find_header(text)
-    if header and has_required_columns(header):
-        rows = read_rows(text, header)
-        date_order = date_order or infer_date_order(rows)
-        if BOOK_COLUMNS["id"] in header.column_indexes:
-            return parse_dawnleaf_csv(rows, date_order)
-        return parse_generic_csv(header, rows, date_order)
-
-    if is_kindle_clippings(text):
+    # A cell can quote a Kindle entry, and a highlight can resemble a header below title rows.
+    starts_with_header = header and header.last_line_number == 1 and has_required_columns(header)
+    if not starts_with_header and is_kindle_clippings(text):
         return parse_kindle_clippings(text)
-    if is_kindle_notebook(text):
+    if not starts_with_header and is_kindle_notebook(text):
         return parse_kindle_notebook(text)
     if header:
+        return parse_csv(text, header, date_order)
+    raise UnsupportedFormatError
+
+
+def parse_csv(text: str, header: Header, date_order: DateOrder | None) -> ParsedFile:
+    if not has_required_columns(header):
         raise UnprocessableError(
             ErrorCode.IMPORT_COLUMNS_MISSING,
             f"header at line {header.last_line_number} must have a title column, "
             "and a tip or status column",
         )
-    raise UnsupportedFormatError
+    rows = read_rows(text, header)
+    date_order = date_order or infer_date_order(rows)
+    if BOOK_COLUMNS["id"] in header.column_indexes:
+        return parse_dawnleaf_csv(rows, date_order)
+    return parse_generic_csv(header, rows, date_order)
 
 
 def parse_json(root: dict[str, object]) -> ParsedFile:

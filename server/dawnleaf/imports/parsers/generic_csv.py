@@ -42,6 +42,8 @@ def parse_generic_csv(header: Header, rows: Sequence[Row], date_order: DateOrder
         annotation = read_annotation(row)
         if row.has_extra_cells():
             builder.skipped.add_entry(SkipReason.EXTRA_CELLS, ", ".join(row.cells))
+        elif status_label and status_label not in STATUSES and not annotation.text:
+            builder.skipped.add_entry(SkipReason.UNREAD_BOOK, title)
         elif annotation.text or annotation.note:
             builder.add_annotation(title, author, annotation)
             if status_label or row.get_cell("started_on") or row.get_cell("finished_on"):
@@ -53,8 +55,7 @@ def parse_generic_csv(header: Header, rows: Sequence[Row], date_order: DateOrder
                 reason = SkipReason.DUPLICATE if clean_line(title) else SkipReason.MISSING_TITLE
                 builder.skipped.add_entry(reason, title or author)
         else:
-            reason = SkipReason.UNREAD_BOOK if status_label else SkipReason.EMPTY
-            builder.skipped.add_entry(reason, title)
+            builder.skipped.add_entry(SkipReason.EMPTY, title)
     return builder.build_file()
 
 

@@ -8,19 +8,23 @@ from dawnleaf.imports.parsed_file import FileFormat, ParsedFile, SkipReason
 from dawnleaf.imports.parsers.annotations import Annotation
 from dawnleaf.imports.parsers.builder import ParsedFileBuilder
 from dawnleaf.imports.parsers.kindle_labels import EntryKind, find_entry_kind
-from dawnleaf.imports.parsers.positions import parse_source_location
+from dawnleaf.imports.parsers.positions import NUMBER_RANGE, LabeledPosition, parse_source_location
 from dawnleaf.imports.parsers.text import clean_text
 
 ENTRY_SEPARATOR = "=========="
 SEPARATOR_LINE_PATTERN = re.compile(r"^ *={10,}[ \t]*$", re.MULTILINE)
-METADATA_LINE = r"[-\u2010-\u2015][^|\r\n]{1,200}\|"
-HEADING_PATTERN = re.compile(rf"^ *{METADATA_LINE}.{{0,300}}$", re.MULTILINE)
-SIGNATURE_PATTERN = re.compile(rf"[\r\n] *{METADATA_LINE}")
+METADATA_LINE_PATTERN = re.compile(r"[\r\n] *([-\u2010-\u2015][^\r\n]{1,400})(?![^\r\n])")
+SINGLE_RANGE_PATTERN = re.compile(rf"\D*{NUMBER_RANGE}\D*")
+SIGNATURE_SEARCH_LENGTH = 65_536
 PARENTHESIS_DEPTHS = {")": 1, "(": -1}
 
 
 def is_kindle_clippings(text: str) -> bool:
-    return ENTRY_SEPARATOR in text and SIGNATURE_PATTERN.search(text) is not None
+    lines = (
+        fold_text(match[1])
+        for match in METADATA_LINE_PATTERN.finditer(text, 0, SIGNATURE_SEARCH_LENGTH)
+    )
+    return ENTRY_SEPARATOR in text and any(parse_metadata_line(line) for line in lines)
 
 
 def parse_kindle_clippings(text: str) -> ParsedFile:
@@ -28,36 +32,44 @@ def parse_kindle_clippings(text: str) -> ParsedFile:
     check_entry_count(len(entries))
     builder = ParsedFileBuilder(FileFormat.KINDLE_CLIPPINGS)
     for entry in entries:
-        add_entry(builder, entry)
+        add_entry(builder, entry.strip())
     return builder.build_file()
 
 
 def add_entry(builder: ParsedFileBuilder, entry: str) -> None:
-    metadata_match = HEADING_PATTERN.search(entry)
-    if metadata_match is None:
-        builder.skipped.add_entry(SkipReason.MALFORMED, entry.strip().partition("\n")[0])
+    match = METADATA_LINE_PATTERN.search(entry)
+    if match is None or (metadata := parse_metadata_line(fold_text(match[1]))) is None:
+        builder.skipped.add_entry(SkipReason.MALFORMED, entry.partition("\n")[0])
         return
 
-    title_line = entry[: metadata_match.start()].strip().rpartition("\n")[2]
-    title, author = split_title_line(title_line)
-    label, _, timestamp = fold_text(metadata_match[0]).rpartition("|")
-    kind = find_entry_kind(label)
-    location = parse_source_location(label)
-    # An entry in an unknown wording is a highlight if it has a position and a timestamp.
-    if kind is None and not (location.position and re.search(r"\d", timestamp)):
-        builder.skipped.add_entry(SkipReason.MALFORMED, title)
-    elif kind is EntryKind.BOOKMARK:
+    kind, location = metadata
+    title, author = split_title_line(entry[: match.start()].strip().rpartition("\n")[2])
+    if kind is EntryKind.BOOKMARK:
         builder.skipped.add_entry(SkipReason.BOOKMARK, title)
     elif kind is EntryKind.ARTICLE:
         builder.skipped.add_entry(SkipReason.ARTICLE, title)
     else:
         annotation = Annotation(
-            text=entry[metadata_match.end() :].strip(),
+            text=entry[match.end() :].strip(),
             location_label=location.label,
             position=location.position,
             is_note=kind is EntryKind.NOTE,
         )
         builder.add_annotation(title, author, annotation)
+
+
+def parse_metadata_line(folded_line: str) -> tuple[EntryKind, LabeledPosition] | None:
+    """Read `kind and page | location | timestamp`. Any two of kind, position and timestamp suffice.
+
+    An entry whose kind is in an unknown wording is a highlight.
+    """
+    label, _, timestamp = folded_line.rpartition("|")
+    if not label or SINGLE_RANGE_PATTERN.fullmatch(timestamp):
+        label, timestamp = folded_line, ""
+    kind = find_entry_kind(label)
+    location = parse_source_location(label)
+    parts = (kind, location.label, re.search(r"\d", timestamp))
+    return (kind or EntryKind.HIGHLIGHT, location) if sum(map(bool, parts)) >= 2 else None
 
 
 def split_title_line(line: str) -> tuple[str, str]:
