@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';
@@ -48,16 +49,19 @@ export function ImportSourcesView({
         title={t('transfer.sources.title')}
         message={t('transfer.sources.message')}
       />
-      <ListSection title={t('transfer.sources.heading')}>
-        {SOURCES.map(({key, icon}) => (
-          <ListRow
-            key={key}
-            icon={icon}
-            title={t(`transfer.sources.${key}.name`)}
-            subtitle={t(`transfer.sources.${key}.hint`)}
-          />
-        ))}
-      </ListSection>
+      {/* The list has no control, so it takes the focus that a keyboard needs to scroll. */}
+      <View tabIndex={0}>
+        <ListSection title={t('transfer.sources.heading')}>
+          {SOURCES.map(({key, icon}) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              title={t(`transfer.sources.${key}.name`)}
+              subtitle={t(`transfer.sources.${key}.hint`)}
+            />
+          ))}
+        </ListSection>
+      </View>
     </ScrollScreen>
   );
 }

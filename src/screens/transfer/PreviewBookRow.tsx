@@ -84,7 +84,7 @@ function describeBook(book: BookPreview): string {
           i18n.t('transfer.preview.newTipCount', {count: book.newTipCount}),
           book.isInLibrary && i18n.t('transfer.preview.inLibrary'),
         ]
-      : [book.author, i18n.t(`transfer.preview.statuses.${book.status}`)];
+      : [i18n.t(`transfer.preview.statuses.${book.status}`), book.author];
   return parts.filter(Boolean).join(' · ');
 }
 

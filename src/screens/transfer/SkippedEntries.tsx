@@ -28,7 +28,7 @@ export function SkippedEntries({groups}: SkippedEntriesProps): ReactNode {
           title={title}
           subtitle={groups
             .map(({reason}) => t(`transfer.skipped.${reason}.name`))
-            .join(' · ')}
+            .join('\u00A0· ')}
           onPress={() => setIsSheetVisible(true)}
         />
       </ListSection>
