@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {selectLocalDate} from '../../store/device/selectors';
 import {selectSelections} from '../../store/history/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {createThemedStyles, radii} from '../../theme';
+import {createThemedStyles, radii, spacing} from '../../theme';
 import {getWeekDates, getWeekdayInitial} from './weekDates';
 
 export function WeekStrip(): ReactNode {
@@ -54,6 +54,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     width: '75%',
     maxWidth: 280,
+    marginTop: spacing.xs,
   },
   day: {
     width: '11.5%',
