@@ -101,4 +101,4 @@ def _send_push(services: Services, user_id: UUID) -> None:
             random=services.random,
         )
     if push is not None:
-        send_daily_push(services.push_gateway, user_id, push)
+        send_daily_push(services.push_gateway, push)

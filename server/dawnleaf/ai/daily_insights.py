@@ -77,14 +77,10 @@ def find_blocking_status(session: Session, *, user: User, now: datetime) -> Insi
         return InsightStatus.LOCKED
     if not user.has_ai_consent:
         return InsightStatus.CONSENT_REQUIRED
-    if not has_active_tips(session, user_id=user.id, min_count=MIN_TIP_COUNT):
-        return InsightStatus.TOO_FEW_TIPS
-    return None
-
-
-def has_active_tips(session: Session, *, user_id: UUID, min_count: int) -> bool:
-    query = select(Tip.id).join(Book).where(Tip.user_id == user_id, IS_ACTIVE_TIP)
-    return len(session.scalars(query.limit(min_count)).all()) == min_count
+    tip_ids = session.scalars(
+        select(Tip.id).join(Book).where(Tip.user_id == user.id, IS_ACTIVE_TIP).limit(MIN_TIP_COUNT)
+    ).all()
+    return InsightStatus.TOO_FEW_TIPS if len(tip_ids) < MIN_TIP_COUNT else None
 
 
 def _list_insights(

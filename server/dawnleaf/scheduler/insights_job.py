@@ -10,7 +10,13 @@ from dawnleaf.ai.insight_generation import complete_generation, fail_generation,
 from dawnleaf.ai.provider_input import ProviderInput
 from dawnleaf.billing.entitlements import is_pro
 from dawnleaf.daily_selections.service import get_or_create_selection
-from dawnleaf.scheduler.jobs import acquire_lease, is_leased, lock_job, reschedule_job
+from dawnleaf.scheduler.jobs import (
+    acquire_lease,
+    is_leased,
+    lock_job,
+    reschedule_job,
+    retry_during_outage,
+)
 from dawnleaf.scheduler.models import JobKind
 from dawnleaf.scheduler.timing import INSIGHTS_TIME, compute_next_run_at, get_local_time
 from dawnleaf.services import Services
@@ -60,6 +66,7 @@ def _generate_insights(
         return None
 
 
+@retry_during_outage
 def _finish_job(
     services: Services, user_id: UUID, local_date: date, insights: list[GeneratedInsight] | None
 ) -> None:

@@ -3,9 +3,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
+from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_exponential
 
 from dawnleaf.scheduler.models import DailyJob, JobKind
 from dawnleaf.scheduler.timing import PUSH_TIME, compute_next_run_at
@@ -19,6 +21,22 @@ TASK_NAMES = {
     JobKind.PUSH: "scheduler.run_push_job",
 }
 QUEUE_NAMES = {JobKind.INSIGHTS: "insights", JobKind.PUSH: "pushes"}
+
+LOCK_JOB_QUERY = (
+    select(User, DailyJob)
+    .join(DailyJob)
+    .where(User.id == bindparam("user_id"), DailyJob.kind == bindparam("kind"))
+    .with_for_update(key_share=True)
+)
+
+# For the transaction after an external call. If a database restart lost that transaction, the
+# job would run again and repeat the push or the provider call.
+retry_during_outage = retry(
+    retry=retry_if_exception_type(OperationalError),
+    stop=stop_after_delay(LEASE_DURATION),
+    wait=wait_exponential(multiplier=0.1, max=2),
+    reraise=True,
+)
 
 
 def ensure_jobs(session: Session, *, user_id: UUID, now: datetime) -> None:
@@ -49,12 +67,7 @@ def enqueue_job(services: Services, *, user_id: UUID, kind: JobKind) -> None:
 
 def lock_job(session: Session, *, user_id: UUID, kind: JobKind) -> tuple[User, DailyJob]:
     """Load the user and their job FOR NO KEY UPDATE. Only account deletion removes a job."""
-    row = session.execute(
-        select(User, DailyJob)
-        .join(DailyJob)
-        .where(User.id == user_id, DailyJob.kind == kind)
-        .with_for_update(key_share=True)
-    ).one_or_none()
+    row = session.execute(LOCK_JOB_QUERY, {"user_id": user_id, "kind": kind}).one_or_none()
     if row is None:
         raise UserDeletedError(user_id)
     user, job = row

@@ -7,9 +7,20 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from dawnleaf.push.daily_push import DailyPush, build_daily_push, remove_push_token, send_daily_push
-from dawnleaf.push.gateway import PushError, TransientPushError, UnregisteredTokenError
-from dawnleaf.scheduler.jobs import acquire_lease, is_leased, lock_job, reschedule_job
+from dawnleaf.push.daily_push import (
+    DailyPush,
+    build_daily_push,
+    remove_unregistered_tokens,
+    send_daily_push,
+)
+from dawnleaf.push.gateway import PushError, TransientPushError
+from dawnleaf.scheduler.jobs import (
+    acquire_lease,
+    is_leased,
+    lock_job,
+    reschedule_job,
+    retry_during_outage,
+)
 from dawnleaf.scheduler.models import DailyJob, JobKind
 from dawnleaf.scheduler.timing import (
     PUSH_CUTOFF_TIME,
@@ -23,31 +34,19 @@ from dawnleaf.users.models import User
 
 
 def run_push_job(services: Services, user_id: UUID) -> None:
-    started_at = services.clock.get_now()
+    now = services.clock.get_now()
     with services.session_factory.begin() as session:
         user, job = lock_job(session, user_id=user_id, kind=JobKind.PUSH)
-        if is_leased(job, started_at):
+        if is_leased(job, now):
             return
-        local_date = get_local_date(started_at, user.timezone)
-        push = _build_due_push(session, user=user, job=job, now=started_at, random=services.random)
+        push = _build_due_push(session, user=user, job=job, now=now, random=services.random)
         if push is None:
-            reschedule_job(job, compute_next_run_at(started_at, user.timezone, PUSH_TIME))
+            reschedule_job(job, compute_next_run_at(now, user.timezone, PUSH_TIME))
             return
-        acquire_lease(job, started_at)
+        acquire_lease(job, now)
 
-    errors_by_device_id = send_daily_push(services.push_gateway, user_id, push)
-
-    with services.session_factory.begin() as session:
-        user, job = lock_job(session, user_id=user_id, kind=JobKind.PUSH)
-        for device_id, error in errors_by_device_id.items():
-            if isinstance(error, UnregisteredTokenError):
-                remove_push_token(
-                    session,
-                    user_id=user_id,
-                    token=push.tokens_by_device_id[device_id],
-                    unregistered_at=error.unregistered_at or started_at,
-                )
-        _record_attempt(job, user, local_date, errors_by_device_id, now=services.clock.get_now())
+    errors_by_device_id = send_daily_push(services.push_gateway, push)
+    _finish_job(services, push, errors_by_device_id)
 
 
 def _build_due_push(
@@ -64,6 +63,17 @@ def _build_due_push(
     if is_new_date and PUSH_TIME <= local_time < PUSH_CUTOFF_TIME:
         return build_daily_push(session, locked_user=user, now=now, random=random)
     return None
+
+
+@retry_during_outage
+def _finish_job(
+    services: Services, push: DailyPush, errors_by_device_id: Mapping[str, PushError]
+) -> None:
+    now = services.clock.get_now()
+    with services.session_factory.begin() as session:
+        user, job = lock_job(session, user_id=push.user_id, kind=JobKind.PUSH)
+        remove_unregistered_tokens(session, push, errors_by_device_id)
+        _record_attempt(job, user, push.local_date, errors_by_device_id, now=now)
 
 
 def _record_attempt(

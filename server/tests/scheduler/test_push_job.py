@@ -1,7 +1,9 @@
+from dataclasses import replace
 from datetime import timedelta
-from unittest.mock import DEFAULT
+from unittest.mock import DEFAULT, Mock
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from dawnleaf.push.gateway import PushError, PushToken, TransientPushError, UnregisteredTokenError
 from dawnleaf.scheduler.push_job import run_push_job
@@ -114,6 +116,18 @@ def test_task_that_overlaps_a_send_sends_no_second_push(services, user, device):
     services.push_gateway.send_notification.side_effect = lambda *_: run_push_job(services, user.id)
 
     run_scheduler_until(services, PUSH_AT)
+
+    assert len(list_attempted_tokens(services)) == 1
+
+
+def test_database_outage_after_a_send_does_not_repeat_the_push(services, clock, user, device):
+    session_factory = Mock(wraps=services.session_factory)
+    outage = OperationalError("BEGIN", None, ConnectionError())
+    session_factory.begin.side_effect = [DEFAULT, outage, DEFAULT]
+    clock.set_now(PUSH_AT)
+
+    run_push_job(replace(services, session_factory=session_factory), user.id)
+    run_scheduler_until(services, END_OF_DAY)
 
     assert len(list_attempted_tokens(services)) == 1
 
