@@ -1,4 +1,4 @@
-"""Outages of this test process's own connections. `benchmarks.faults` kills real servers."""
+"""Outages of this test process's own connections. See also `benchmarks.fault_drill`."""
 
 from contextlib import contextmanager
 from dataclasses import replace

@@ -2,45 +2,22 @@ from datetime import date
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
+from fastapi.concurrency import run_in_threadpool
 
-from dawnleaf.ai.daily_insights import get_or_request_insights
 from dawnleaf.daily_selections.queries import list_selections
 from dawnleaf.daily_selections.schemas import DailySelectionRead, DailySelectionUpsert, TodayRead
 from dawnleaf.daily_selections.service import upsert_selection
-from dawnleaf.daily_selections.today import get_current_selection, read_today_tips
+from dawnleaf.daily_selections.today import load_today
 from dawnleaf.dependencies import AppServices, CurrentUserId
-from dawnleaf.scheduler.jobs import enqueue_job
-from dawnleaf.scheduler.models import JobKind
-from dawnleaf.timezones import get_local_date
 from dawnleaf.users.queries import get_user, lock_user
 
 router = APIRouter(tags=["daily selections"])
 
 
 @router.get("/today")
-def get_today(user_id: CurrentUserId, services: AppServices) -> TodayRead:
-    now = services.clock.get_now()
-    with services.session_factory.begin() as session:
-        user = get_user(session, user_id)
-        initial_sync_version = user.sync_version
-        local_date = get_local_date(now, user.timezone)
-        selection = get_current_selection(
-            session, user=user, local_date=local_date, now=now, random=services.random
-        )
-        tips = read_today_tips(session, selection)
-        insights = get_or_request_insights(session, user=user, local_date=local_date, now=now)
-    if user.sync_version != initial_sync_version:
-        services.event_publisher.publish_change(user_id)
-    if insights.is_newly_requested:
-        enqueue_job(services, user_id=user_id, kind=JobKind.INSIGHTS)
-    return TodayRead(
-        date=local_date,
-        tips=tips,
-        completed_at=selection.completed_at,
-        insights=insights.insights,
-        insight_status=insights.status,
-        upcoming_tip_ids=selection.upcoming_tip_ids,
-    )
+async def get_today(user_id: CurrentUserId, services: AppServices) -> TodayRead:
+    # For a synchronous route, FastAPI would switch threads again to validate the response.
+    return await run_in_threadpool(load_today, services, user_id)
 
 
 @router.get("/daily-selections")
