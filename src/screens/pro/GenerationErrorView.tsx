@@ -65,6 +65,13 @@ export function GenerationErrorView({
             navigation.dispatch(StackActions.replace('TipEditor', {bookId}))
           }
         />
+        {stateName === 'unknown_book' && (
+          <Button
+            variant="text"
+            label={t('library.bookEditor.editTitle')}
+            onPress={() => navigation.navigate('BookEditor', {bookId})}
+          />
+        )}
       </StateView>
     </ScrollScreen>
   );

@@ -133,7 +133,9 @@ export function PaywallScreen({
               !isOnline || products === null || activeOperation === 'restore'
             }
           />
-          <PurchaseTerms product={product} />
+          <PurchaseTerms
+            product={outcome === 'unconfirmed' ? undefined : product}
+          />
         </>
       }>
       <CollapsingHeaderScrollView

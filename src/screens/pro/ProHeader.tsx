@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {GradientHeader} from '../../components/GradientHeader';
 import {spacing} from '../../theme';
+
+const LARGE_TITLE_MIN_WIDTH = 360;
 
 interface ProHeaderProps {
   toolbar: ReactNode;
@@ -15,6 +17,8 @@ export function ProHeader({
   overline,
   title,
 }: ProHeaderProps): ReactNode {
+  const {width} = useWindowDimensions();
+
   return (
     <GradientHeader hasSunrise>
       <View style={styles.toolbar}>{toolbar}</View>
@@ -24,7 +28,7 @@ export function ProHeader({
         </AppText>
         <AppText
           role="heading"
-          variant="screenTitle"
+          variant={width < LARGE_TITLE_MIN_WIDTH ? 'stateTitle' : 'screenTitle'}
           color="onHeader"
           maxFontSizeMultiplier={1.4}>
           {title}
@@ -36,6 +40,5 @@ export function ProHeader({
 
 const styles = StyleSheet.create({
   toolbar: {marginTop: -spacing.md, marginHorizontal: -spacing.lg},
-  // The width keeps the title's last line clear of the sun.
-  titles: {maxWidth: 300, gap: 2, marginBottom: spacing.xs},
+  titles: {gap: 2, marginBottom: spacing.xs},
 });

@@ -51,7 +51,7 @@ export function ProductOption({
             />
           )}
         </View>
-        <AppText>
+        <AppText variant="bodyStrong">
           {t(`pro.paywall.price.${product.period}`, {
             price: product.displayPrice,
           })}
@@ -83,7 +83,9 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  // A common minimum width makes both options wrap their price on a narrow screen.
   name: {
+    minWidth: 146,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

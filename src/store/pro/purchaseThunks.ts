@@ -70,6 +70,13 @@ export const purchaseSubscription =
     if (userId === null) {
       return 'failed';
     }
+    // The Play Store would sell the other product to a user whose payment is not yet delivered.
+    const replayOutcome = await dispatch(
+      submitTransactions(() => services.billing.getUnfinishedTransactions()),
+    );
+    if (replayOutcome === 'unlocked' || replayOutcome === 'unconfirmed') {
+      return replayOutcome;
+    }
     let result: PurchaseResult;
     try {
       result = await services.billing.purchaseProduct(productId, userId);
@@ -80,7 +87,6 @@ export const purchaseSubscription =
       return result.status;
     }
     const outcome = await dispatch(submitTransaction(result.transaction));
-    // StoreKit can answer a purchase with an unfinished transaction that has already expired.
     return outcome === 'inactive' ? 'failed' : outcome;
   };
 
