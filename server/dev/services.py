@@ -35,7 +35,9 @@ def create_dev_services(settings: Settings) -> Services:
         task_queue=CeleryTaskQueue(settings),
         ai_client=_create_dev_ai_client(settings, redis),
         push_gateway=FakePushGateway(redis, settings.redis_key_prefix, clock.get_now),
-        receipt_verifiers=dict.fromkeys(BillingPlatform, FakeReceiptVerifier(redis)),
+        receipt_verifiers=dict.fromkeys(
+            BillingPlatform, FakeReceiptVerifier(redis, settings.redis_key_prefix)
+        ),
     )
 
 

@@ -76,7 +76,9 @@ def services(settings, session_factory, clock, redis):
         task_queue=FakeTaskQueue(),
         ai_client=FakeAiClient(redis, settings.redis_key_prefix),
         push_gateway=FakePushGateway(redis, settings.redis_key_prefix, clock.get_now),
-        receipt_verifiers=dict.fromkeys(BillingPlatform, FakeReceiptVerifier(redis)),
+        receipt_verifiers=dict.fromkeys(
+            BillingPlatform, FakeReceiptVerifier(redis, settings.redis_key_prefix)
+        ),
     )
 
 
