@@ -20,6 +20,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 body:has(.status-bar) {
   --inset-top: 47px;
   --inset-bottom: 34px;
@@ -69,4 +74,10 @@ body:has(.status-bar) > [style*='safe-area-inset-top'] {
   height: 5px;
   border-radius: 3px;
   background: #8a94a3;
+}
+
+/* A covered screen keeps its layout on a phone. Without one, a list measures empty rows and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }

@@ -91,7 +91,7 @@ export function DeleteAccountScreen({
           `settings.deleteAccount.subscriptionMessage.${device.platform}`,
         )}
       />
-      <ListSection>
+      <ListSection title={t('settings.deleteAccount.contents')}>
         <ListRow
           icon="bookshelf"
           title={t('settings.deleteAccount.library', {
