@@ -18,7 +18,9 @@ function buildBundle(platform) {
 
 function readSourcePaths(bundlePath) {
   const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sourceMap.sources.map(source => relative('.', source));
+  return sourceMap.sections
+    .flatMap(({map}) => map.sources)
+    .map(source => relative('.', source));
 }
 
 mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
