@@ -132,14 +132,6 @@ export const selectFavoriteTips = createSelector(
   summaries => sortTips(summaries.flatMap(({summary}) => summary.favoriteTips)),
 );
 
-export const selectTipCounts = createSelector(
-  [selectBookSummaries],
-  (summaries): Record<string, number> =>
-    Object.fromEntries(
-      summaries.map(({book, summary}) => [book.id, summary.tips.length]),
-    ),
-);
-
 export const selectTipCount = createSelector([selectBookSummaries], summaries =>
   summaries.reduce((tipCount, {summary}) => tipCount + summary.tips.length, 0),
 );
