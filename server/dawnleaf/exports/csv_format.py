@@ -33,8 +33,6 @@ TIP_HEADERS = {
 }
 HEADERS = list(dict.fromkeys(["Title", "Author", *TIP_HEADERS.values(), *BOOK_HEADERS.values()]))
 
-# Without it, Excel reads the file in the system's legacy code page.
-BYTE_ORDER_MARK = "\ufeff"
 # Text that already starts with apostrophes is escaped too, which makes the escape reversible.
 FORMULA_PATTERN = re.compile(r"'*[=+\-@\uff1d\uff0b\uff0d\uff20]")
 
@@ -48,8 +46,10 @@ def unescape_formula(cell: str) -> str:
     return cell.removeprefix("'") if FORMULA_PATTERN.match(cell) else cell
 
 
-def render_csv(books: Sequence[BookRecord]) -> str:
-    output = io.StringIO()
+def render_csv(books: Sequence[BookRecord]) -> bytes:
+    buffer = io.BytesIO()
+    # Without a byte order mark, Excel reads the file in the system's legacy code page.
+    output = io.TextIOWrapper(buffer, encoding="utf-8-sig", newline="", write_through=True)
     # Quoting keeps `a;=1+1` in one cell in a spreadsheet that also splits at semicolons.
     writer = csv.DictWriter(output, HEADERS, quoting=csv.QUOTE_ALL)
     writer.writeheader()
@@ -57,7 +57,7 @@ def render_csv(books: Sequence[BookRecord]) -> str:
         book_cells = format_cells(book, BOOK_HEADERS)
         tip_rows = [book_cells | format_cells(tip, TIP_HEADERS) for tip in book.tips]
         writer.writerows(tip_rows or [book_cells])
-    return BYTE_ORDER_MARK + output.getvalue()
+    return buffer.getvalue()
 
 
 def format_cells(record: BookRecord | TipRecord, headers: dict[str, str]) -> dict[str, object]:

@@ -42,6 +42,7 @@ def export_library(
         user = get_user(session, user_id)
         books = list_book_records(session, user_id)
 
+    content: str | bytes
     match export_format:
         case ExportFormat.JSON:
             content = ExportDocument(exported_at=now, books=books).model_dump_json(

@@ -21,7 +21,7 @@ def build_book(**tip_fields):
 
 @pytest.mark.parametrize("text", ["=1+1", "+1", "-1", "@SUM(A1)"])
 def test_csv_cell_is_not_a_formula(text):
-    [row] = csv.DictReader(io.StringIO(render_csv([build_book(text=text)])))
+    [row] = csv.DictReader(io.StringIO(render_csv([build_book(text=text)]).decode()))
 
     assert row["Tip"] == f"'{text}"
 
@@ -30,7 +30,7 @@ def test_csv_cell_is_not_a_formula(text):
 def test_csv_imports_back_unchanged(title, author, text, note):
     books = [BookRecord(title=title, author=author, tips=[TipRecord(text=text, note=note)])]
 
-    assert parse_text(render_csv(books)).books == books
+    assert parse_text(render_csv(books).decode()).books == books
 
 
 def test_csv_imports_back_after_a_german_spreadsheet_saves_it():
@@ -40,7 +40,7 @@ def test_csv_imports_back_after_a_german_spreadsheet_saves_it():
         last_shown_on=date(2026, 3, 4),
         created_at=datetime(2026, 1, 2, tzinfo=UTC),
     )
-    content = render_csv([book]).replace('"', "").replace(",", ";").replace("True", "WAHR")
+    content = render_csv([book]).decode().replace('"', "").replace(",", ";").replace("True", "WAHR")
     content = content.replace("2026-03-04", "04.03.2026")
     content = content.replace("2026-01-02T00:00:00Z", "02.01.2026 00:00")
 

@@ -15,11 +15,11 @@ VALID_FILES = [
     build_clipping("Simplify") + build_clipping("Try it", kind="Note", location="12"),
     "<div class='bookTitle'>Walden</div><div class='noteHeading'>Highlight - Page 4 · Location 52"
     "</div><div class='noteText'>Simplify</div>",
-    'Highlight,Book Title,Book Author,Note,Tags,Location\nSimplify,Walden,"Thoreau, H",N,favorite,9',
+    'Highlight,Book Title,Book Author,Note,Tags,Location\nSimplify,Walden,"A, B",N,favorite,9',
     "Title,Author,Exclusive Shelf,Date Read\nWalden,Thoreau,read,5 March 2024",
     json.dumps(KOREADER_DOCUMENT),
     json.dumps({"format": "dawnleaf", "version": 1, "books": [VERSION_1_BOOK]}),
-    render_csv([BookRecord.model_validate(VERSION_1_BOOK)]),
+    render_csv([BookRecord.model_validate(VERSION_1_BOOK)]).decode(),
 ]
 SYNTAX_FRAGMENTS = [
     *'\r\n\t\x00\x1f\x85\ufeff",;|()<>{}[]-/²',

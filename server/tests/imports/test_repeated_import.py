@@ -1,5 +1,6 @@
 import pytest
 
+from dawnleaf.imports.comparison import compute_fingerprint
 from tests.factories import create_book, create_tip
 from tests.imports.support import (
     find_book_url,
@@ -96,3 +97,9 @@ def test_book_is_added_only_if_its_author_differs(
     result = import_file(client, "Title,Author,Tip\nwalden,Henry  David Thoreau,Simplify")
 
     assert result["addedBookCount"] == expected_book_count
+
+
+def test_fingerprint_matches_the_digests_that_are_already_stored():
+    fingerprint = compute_fingerprint("It\u2019s  CAFE\u0301 time.")
+
+    assert fingerprint.hex() == "ae002fbfee12236e3808ab582252a890"

@@ -12,7 +12,7 @@ from dawnleaf.imports.parsers.positions import NUMBER_RANGE, LabeledPosition, pa
 from dawnleaf.imports.parsers.text import clean_text
 
 ENTRY_SEPARATOR = "=========="
-SEPARATOR_LINE_PATTERN = re.compile(r"^ *={10,}[ \t]*$", re.MULTILINE)
+SEPARATOR_LINE_PATTERN = re.compile(r"(?<![^\r\n])[ \ufeff]*={10,}[ \t]*(?![^\r\n])")
 METADATA_LINE_PATTERN = re.compile(r"[\r\n] *([-\u2010-\u2015][^\r\n]{1,400})(?![^\r\n])")
 SINGLE_RANGE_PATTERN = re.compile(rf"\D*{NUMBER_RANGE}\D*")
 SIGNATURE_SEARCH_LENGTH = 65_536
@@ -28,11 +28,11 @@ def is_kindle_clippings(text: str) -> bool:
 
 
 def parse_kindle_clippings(text: str) -> ParsedFile:
-    entries = [entry for entry in SEPARATOR_LINE_PATTERN.split(clean_text(text)) if entry.strip()]
-    check_entry_count(len(entries))
+    # Counted before splitting, so that an oversized file is refused without allocating its entries.
+    check_entry_count(text.count(ENTRY_SEPARATOR))
     builder = ParsedFileBuilder(FileFormat.KINDLE_CLIPPINGS)
-    for entry in entries:
-        add_entry(builder, entry.strip())
+    for entry in filter(None, map(clean_text, SEPARATOR_LINE_PATTERN.split(text))):
+        add_entry(builder, entry)
     return builder.build_file()
 
 

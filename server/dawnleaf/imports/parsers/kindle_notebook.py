@@ -18,6 +18,7 @@ BLOCK_CLASSES = {"booktitle", "authors", "citation", "sectionheading", "notehead
 BLOCK_TAGS = {"div", "h1", "h2", "h3", "body"}
 # A location is 150 bytes of the book's markup, of which the text is only a part.
 TEXT_BYTES_PER_LOCATION = 75
+MAX_HEADING_LENGTH = 1000
 
 
 @dataclass
@@ -65,7 +66,7 @@ def parse_kindle_notebook(text: str) -> ParsedFile:
     annotations = []
     for heading, body in pair_headings_with_texts(blocks):
         # "Highlight (yellow) - Chapter > Page 4 · Location 52"; the chapter may hold any word.
-        folded_heading = fold_text(clean_line(heading))
+        folded_heading = fold_text(clean_line(heading)[:MAX_HEADING_LENGTH])
         kind = find_entry_kind(re.split(r"[-(|\u2010-\u2015]", folded_heading, maxsplit=1)[0])
         if kind is EntryKind.BOOKMARK:
             builder.skipped.add_entry(SkipReason.BOOKMARK, title)
