@@ -19,12 +19,16 @@ const STATE_LAYER = {
 };
 
 const API_REQUESTS = {
-  group: ['axios', '**/api/generated/sdk.gen', '**/api/generated/client.gen'],
+  group: ['axios', '**/api/generated'],
+  allowTypeImports: true,
   message: 'The UI sends requests through thunks in src/store.',
 };
 
 function restrictImports(files, patterns) {
-  return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
+  return {
+    files,
+    rules: {'@typescript-eslint/no-restricted-imports': ['error', {patterns}]},
+  };
 }
 
 const APP_RESTRICTIONS = [NON_PRODUCTION_CODE, NATIVE_IMPLEMENTATIONS];
@@ -32,6 +36,7 @@ const APP_RESTRICTIONS = [NON_PRODUCTION_CODE, NATIVE_IMPLEMENTATIONS];
 module.exports = {
   root: true,
   extends: '@react-native',
+  plugins: ['@typescript-eslint'],
   ignorePatterns: [
     '/android',
     '/build',
@@ -48,7 +53,6 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
-      plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/ban-ts-comment': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
