@@ -10,8 +10,7 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
-import {Platform} from 'react-native';
-import type {Files} from '../services/Files';
+import {MAX_FILE_BYTES, type Files} from '../services/Files';
 
 export const files: Files = {
   async pickFile() {
@@ -23,10 +22,9 @@ export const files: Files = {
     const [document] = documents;
     const name = document.name ?? 'import';
     const type = document.type ?? 'application/octet-stream';
-    const uri =
-      Platform.OS === 'ios'
-        ? await moveToCache(document.uri, name)
-        : document.uri;
+    const uri = isImportableSize(document.size)
+      ? await copyToCache(document.uri, name)
+      : document.uri;
     return {
       name,
       sizeBytes: document.size,
@@ -55,8 +53,15 @@ export const files: Files = {
   },
 };
 
-/** iOS can delete the picker's temporary copy while the user reviews the import preview. */
-async function moveToCache(uri: string, fileName: string): Promise<string> {
+function isImportableSize(sizeBytes: number | null): boolean {
+  return sizeBytes === null || (sizeBytes > 0 && sizeBytes <= MAX_FILE_BYTES);
+}
+
+/**
+ * iOS can delete the picker's temporary copy during the import preview. On Android, React Native
+ * takes Content-Length from `InputStream.available()`, which is wrong if the provider uses a pipe.
+ */
+async function copyToCache(uri: string, fileName: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName}],
     destination: 'cachesDirectory',

@@ -1,3 +1,6 @@
+/** The server's limit for an imported file. */
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+
 export interface PickedFile {
   name: string;
   /** Null if the document provider does not report a size. */
