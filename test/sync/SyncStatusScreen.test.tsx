@@ -118,6 +118,17 @@ describe('a rejected mutation', () => {
     expect(screen.getByDisplayValue('Better words')).toBeVisible();
   });
 
+  it('asks before an unsaved edit is left behind', async () => {
+    const {user, navigation} = await renderRejectedEdit('tip');
+    await user.press(getButton('Edit and retry'));
+    await user.paste(screen.getByDisplayValue('My words'), 'Better words');
+    await user.press(getButton('Close'));
+
+    await act(async () => navigation.goBack());
+
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
   it('can be saved to another book', async () => {
     const {user, account, seeded} = await renderRejectedEdit('book');
 

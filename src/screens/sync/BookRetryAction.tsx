@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
 import {useActionAfterClose} from '../../hooks/useActionAfterClose';
+import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useAppSelector} from '../../store/hooks';
 import {selectBook} from '../../store/library/selectors';
 import {retryBookWrite} from '../../store/queue/retry';
@@ -30,7 +31,7 @@ export function BookRetryAction({mutation}: BookRetryActionProps): ReactNode {
   const closeEditor = (): void => setIsEditorVisible(false);
   const {closeThenRun, handleClosed} = useActionAfterClose(closeEditor);
   const {author} = {...book, ...mutation.body};
-  const {control, handleSubmit, setFocus} = useForm({
+  const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(bookFormSchema),
     defaultValues: {
       ...toBookFormValues(undefined),
@@ -38,6 +39,7 @@ export function BookRetryAction({mutation}: BookRetryActionProps): ReactNode {
       author: author ?? '',
     },
   });
+  const {discardDialog} = useUnsavedChangesGuard(formState.isDirty);
 
   const submitEditor = handleSubmit(values =>
     closeThenRun(() =>
@@ -79,6 +81,7 @@ export function BookRetryAction({mutation}: BookRetryActionProps): ReactNode {
           onSubmitEditing={() => submitEditor()}
         />
       </RetrySheet>
+      {discardDialog}
     </>
   );
 }

@@ -7,6 +7,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {BookPicker} from '../../components/tips/BookPicker';
 import {useActionAfterClose} from '../../hooks/useActionAfterClose';
+import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useAppSelector} from '../../store/hooks';
 import {selectBook} from '../../store/library/selectors';
 import {retryTipWrite, retryTipWriteInNewBook} from '../../store/queue/retry';
@@ -30,10 +31,11 @@ export function TipRetryActions({mutation}: TipRetryActionsProps): ReactNode {
   );
   const closeSheet = (): void => setVisibleSheet(null);
   const {closeThenRun, handleClosed} = useActionAfterClose(closeSheet);
-  const {control, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(tipFormSchema),
     defaultValues: {text: mutation.label, newBookTitle: ''},
   });
+  const {discardDialog} = useUnsavedChangesGuard(formState.isDirty);
 
   const showEditor = (): void => setVisibleSheet('editor');
   const showPicker = (): void => setVisibleSheet('picker');
@@ -93,6 +95,7 @@ export function TipRetryActions({mutation}: TipRetryActionsProps): ReactNode {
         onAddBook={saveToNewBook}
         onClose={closeSheet}
       />
+      {discardDialog}
     </>
   );
 }
