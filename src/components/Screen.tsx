@@ -1,8 +1,8 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, useState, type ReactNode} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useContext, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {useBottomInset} from '../hooks/useBottomInset';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {createThemedStyles, spacing} from '../theme';
 import {Snackbar} from './Snackbar';
 
@@ -25,19 +25,17 @@ export function Screen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
-  const windowHeight = useSafeAreaFrame().height;
-  const [screenHeight, setScreenHeight] = useState(windowHeight);
-
-  // KeyboardAvoidingView needs its distance from the top of the window. The header
-  // height is not enough, because an iOS modal starts below the status bar.
-  const screenTop = windowHeight - tabBarHeight - screenHeight;
+  const keyboardHeight = useKeyboardHeight();
+  // The keyboard may cover the tab bar and the safe-area padding, which hold no content.
+  const keyboardPadding = Math.max(
+    0,
+    keyboardHeight - tabBarHeight - bottomInset,
+  );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={screenTop - bottomInset}
-      onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}
-      style={styles.screen}>
+    <View
+      testID="screen"
+      style={[styles.screen, {paddingBottom: keyboardPadding}]}>
       {header}
       <View style={styles.content}>
         {children}
@@ -52,7 +50,7 @@ export function Screen({
           {footer}
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
