@@ -57,6 +57,8 @@ export function Button({
       loading={isLoading}
       loadingProps={{color: colors[foreground], 'aria-hidden': true}}
       disabled={isDisabled}
+      // RNEUI derives Android's ripple color from the title color.
+      titleStyle={{color: colors[foreground]}}
       containerStyle={style}
       buttonStyle={[styles.button, fill]}
       disabledStyle={[styles.disabled, fill]}>

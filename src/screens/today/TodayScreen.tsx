@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {CollapsingHeaderScrollView} from '../../components/CollapsingHeaderScrollView';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -13,11 +14,17 @@ import {TodayHeader} from './TodayHeader';
 export function TodayScreen(): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
+  const {top} = useSafeAreaInsets();
 
   return (
     <Screen>
       <CollapsingHeaderScrollView
-        refreshControl={<SyncRefreshControl tintColor={colors.onHeader} />}
+        refreshControl={
+          <SyncRefreshControl
+            tintColor={colors.onHeader}
+            progressViewOffset={top}
+          />
+        }
         header={
           <>
             <TodayHeader />
