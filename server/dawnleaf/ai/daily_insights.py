@@ -45,17 +45,6 @@ def list_ready_insights(
     return [insight for insight in insights if insight.status is GenerationStatus.READY]
 
 
-def find_daily_insights(
-    session: Session, *, user_id: UUID, local_date: date
-) -> DailyInsights | None:
-    """Return the stored state of `local_date`, or None if no generation was requested."""
-    insights = _list_insights(session, user_id=user_id, first_date=local_date, last_date=local_date)
-    if not insights:
-        return None
-    status = InsightStatus(insights[0].status)
-    return DailyInsights(status, insights if status is InsightStatus.READY else [])
-
-
 def get_or_request_insights(
     session: Session, *, user: User, local_date: date, now: datetime
 ) -> DailyInsights:
@@ -63,10 +52,13 @@ def get_or_request_insights(
 
     If the result `is_newly_requested`, enqueue the insights job after the commit.
     """
-    if stored_insights := find_daily_insights(session, user_id=user.id, local_date=local_date):
-        return stored_insights
+    insights = _list_insights(session, user_id=user.id, first_date=local_date, last_date=local_date)
+    if insights and insights[0].status is GenerationStatus.READY:
+        return DailyInsights(InsightStatus.READY, insights)
     if blocking_status := find_blocking_status(session, user=user, now=now):
         return DailyInsights(blocking_status)
+    if insights:
+        return DailyInsights(InsightStatus(insights[0].status))
     _request_generation(session, user_id=user.id, local_date=local_date, now=now)
     return DailyInsights(InsightStatus.PENDING, is_newly_requested=True)
 

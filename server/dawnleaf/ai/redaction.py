@@ -42,11 +42,11 @@ DIGIT_SEPARATOR = r"[\s()./\N{HYPHEN}-\N{EM DASH}\N{FULLWIDTH HYPHEN-MINUS}-]"
 DIGIT_RUN_PATTERN = re.compile(rf"\(?\+?\d(?:{DIGIT_SEPARATOR}{{0,3}}\d)+")
 NON_PHONE_NUMBER_PATTERN = re.compile(
     r"""\(?(?:
-      [12]\d{3}\s?[-\N{EN DASH}]\s?(?:1\d|20)\d\d  # year range
-    | (?:19|20)\d\d-[01]\d-[0-3]\d                 # ISO date
-    | [0-3]?\d[./][0-3]?\d[./](?:19|20)\d\d        # date
-    | [1-9]\d{0,2}(?:[\s.]\d00)?(?:[\s.]000)+      # round amount
-    | \d(?:-\d){1,8}                               # countdown
+      (?:1\d|20)\d\d\s?[-\N{EN DASH}]\s?(?:1\d|20)\d\d  # year range
+    | (?:19|20)\d\d-[01]\d-[0-3]\d                      # ISO date
+    | [0-3]?\d[./][0-3]?\d[./](?:19|20)\d\d             # date
+    | [1-9]\d{0,2}(?:[\s.]\d00)?(?:[\s.]000)+           # round amount
+    | \d(?:-\d){1,8}                                    # countdown
     )""",
     re.VERBOSE,
 )

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import Text
+from sqlalchemy import Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -20,11 +20,12 @@ class DailyJob(Base):
     """
 
     __tablename__ = "daily_jobs"
+    __table_args__ = (Index(None, "kind", "next_run_at"),)
 
     user_id: Mapped[UserForeignKey] = mapped_column(primary_key=True)
     kind: Mapped[JobKind] = mapped_column(primary_key=True)
     # When the dispatcher next enqueues the task.
-    next_run_at: Mapped[datetime] = mapped_column(index=True)
+    next_run_at: Mapped[datetime]
     # Set while a worker calls the AI provider or the push gateway.
     lease_expires_at: Mapped[datetime | None]
     # Push jobs only: the latest local date sent, and its devices that still get their one retry.

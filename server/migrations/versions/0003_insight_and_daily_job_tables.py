@@ -22,7 +22,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_daily_jobs")),
     )
-    op.create_index(op.f("ix_daily_jobs_next_run_at"), "daily_jobs", ["next_run_at"], unique=False)
+    op.create_index(
+        op.f("ix_daily_jobs_kind_next_run_at"), "daily_jobs", ["kind", "next_run_at"], unique=False
+    )
     op.create_table(
         "generation_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -62,5 +64,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("insights")
     op.drop_table("generation_logs")
-    op.drop_index(op.f("ix_daily_jobs_next_run_at"), table_name="daily_jobs")
+    op.drop_index(op.f("ix_daily_jobs_kind_next_run_at"), table_name="daily_jobs")
     op.drop_table("daily_jobs")

@@ -126,6 +126,13 @@ def test_withdrawn_consent_cancels_a_queued_generation(services, client, provide
     run_enqueued_tasks(services)
 
     assert provider.list_requests() == []
+
+
+def test_withdrawn_consent_replaces_the_pending_status(client, tips):
+    client.get("/today")
+
+    client.patch("/me", json={"hasAiConsent": False})
+
     assert get_status_and_count(client) == ("consent_required", 0)
 
 

@@ -21,6 +21,7 @@ from dawnleaf.ai.redaction import redact_contact_details, redact_full_name, reda
         "(202) 555-0143",
         "202.555.0143",
         "555-0143",
+        "2345-1987",
         "020 7946 0958",
         "030 / 23125 042",
         "+49 (0)30 23125 042",

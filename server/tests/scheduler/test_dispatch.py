@@ -22,6 +22,14 @@ def test_insights_and_pushes_go_to_separate_queues(services, clock, user):
     }
 
 
+def test_pushes_are_enqueued_before_insights(services, clock, user):
+    clock.set_now(parse_local_time("2027-01-09 07:00"))
+
+    dispatch_due_jobs(services)
+
+    assert [task.queue for task in services.task_queue.enqueued_tasks] == ["pushes", "insights"]
+
+
 def test_overlapping_dispatches_enqueue_each_job_once(services, session, clock, monkeypatch):
     monkeypatch.setattr(dispatch, "CLAIM_BATCH_SIZE", 2)
     users = [create_pro_user(session, clock) for _ in range(20)]

@@ -105,10 +105,14 @@ def test_timezone_change_gives_one_push_per_local_date(
     assert list_send_times(services) == list(map(datetime.fromisoformat, expected_times))
 
 
-def test_subscription_after_seven_gets_no_push_that_date(services, session, clock):
+def test_subscription_and_consent_after_seven_cause_no_push(
+    services, session, clock, create_client
+):
     clock.set_now(parse_local_time("2027-01-09 08:00"))
-    create_device(session, create_pro_user(session, clock, tip_count=3))
+    user = create_pro_user(session, clock, tip_count=3, ai_consent_at=None)
+    create_device(session, user)
 
+    create_client(user).patch("/me", json={"hasAiConsent": True}).raise_for_status()
     run_scheduler_until(services, parse_local_time("2027-01-09 23:59"))
 
     assert list_send_times(services) == []
