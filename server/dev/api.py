@@ -1,5 +1,7 @@
 """The development API, with fakes and `/dev` routes: `uvicorn dev.api:app`."""
 
+import gc
+
 from dawnleaf.app import create_app
 from dawnleaf.logs import configure_logging
 from dev import billing_router, daily_job_router, fake_mailer
@@ -11,3 +13,6 @@ app = create_app(create_dev_services(DevSettings()))
 app.include_router(fake_mailer.router)
 app.include_router(billing_router.router)
 app.include_router(daily_job_router.router)
+
+# Full collections otherwise traverse every imported module, which slows large reads.
+gc.freeze()

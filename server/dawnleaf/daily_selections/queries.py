@@ -38,7 +38,7 @@ def list_tip_statistics(session: Session, user_id: UUID) -> list[TipStatistics]:
         .where(Tip.user_id == user_id, IS_ACTIVE_TIP)
         .order_by(Tip.sync_version)
     )
-    return [TipStatistics(*row) for row in rows]
+    return [TipStatistics(*row) for row in rows.all()]
 
 
 def filter_active_tip_ids(session: Session, *, user_id: UUID, tip_ids: Sequence[UUID]) -> set[UUID]:

@@ -21,6 +21,6 @@ def pull_changes(
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> SyncPage:
     with services.session_factory.begin() as session:
-        # With a snapshot per query, a row that changed between two queries could be skipped.
+        # One snapshot keeps the page's rows, cursor and remaining count consistent.
         session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         return read_sync_page(session, user=get_user(session, user_id), cursor=cursor, limit=limit)

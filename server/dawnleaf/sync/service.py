@@ -43,7 +43,11 @@ def read_sync_page(session: Session, *, user: User, cursor: int, limit: int) -> 
             .where(model.user_id == user.id, model.sync_version.between(cursor + 1, page.cursor))
             .order_by(model.sync_version)
         )
-        return [schema.model_validate(row) for row in rows]
+        # Pydantic validates a dict about ten times faster than it reads a `Row`'s attributes.
+        column_names = list(rows.keys())
+        return [
+            schema.model_validate(dict(zip(column_names, row, strict=True))) for row in rows.all()
+        ]
 
     page.books = read_rows(Book, BookRead)
     page.tips = read_rows(Tip, TipRead)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import ARRAY, BigInteger, Uuid, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from dawnleaf.sync.models import EntityType, Tombstone
@@ -28,14 +28,15 @@ def create_tombstones(
     session: Session, *, locked_user: User, entity_type: EntityType, entity_ids: Sequence[UUID]
 ) -> None:
     versions = reserve_sync_versions(locked_user, len(entity_ids))
-    rows = [
-        {
-            "id": entity_id,
-            "user_id": locked_user.id,
-            "entity_type": entity_type,
-            "sync_version": version,
-        }
-        for entity_id, version in zip(entity_ids, versions, strict=True)
-    ]
-    if rows:
-        session.execute(insert(Tombstone), rows)
+    # Two array parameters make this one short statement for any number of rows.
+    session.execute(
+        insert(Tombstone).from_select(
+            ["id", "sync_version", "user_id", "entity_type"],
+            select(
+                func.unnest(literal(list(entity_ids), ARRAY(Uuid))),
+                func.unnest(literal(list(versions), ARRAY(BigInteger))),
+                literal(locked_user.id),
+                literal(entity_type.value),
+            ),
+        )
+    )

@@ -5,7 +5,8 @@ from sqlalchemy.orm import Session
 
 from dawnleaf.error_codes import ErrorCode, FieldErrorCode
 from dawnleaf.errors import ConflictError, FieldError, InvalidFieldsError
-from dawnleaf.scheduler.jobs import mark_jobs_due
+from dawnleaf.scheduler.jobs import mark_job_due, mark_jobs_due
+from dawnleaf.scheduler.models import JobKind
 from dawnleaf.timezones import get_local_date
 from dawnleaf.users.age import MAXIMUM_AGE, MINIMUM_AGE, compute_age
 from dawnleaf.users.models import User
@@ -25,16 +26,18 @@ def register_user(session: Session, *, email: str, password_hash: str, now: date
 
 
 def patch_user(session: Session, *, locked_user: User, patch: UserPatch, now: datetime) -> None:
-    previous_job_inputs = (locked_user.timezone, locked_user.has_ai_consent)
+    previous_timezone = locked_user.timezone
     locked_user.set_columns(patch.model_dump(by_alias=False, exclude={"has_ai_consent"}))
     if isinstance(patch.date_of_birth, date):
         _check_age(compute_age(patch.date_of_birth, get_local_date(now, locked_user.timezone)))
-    if patch.has_ai_consent is True:
-        locked_user.ai_consent_at = locked_user.ai_consent_at or now
-    elif patch.has_ai_consent is False:
-        locked_user.ai_consent_at = None
-    if (locked_user.timezone, locked_user.has_ai_consent) != previous_job_inputs:
+    if locked_user.timezone != previous_timezone:
         mark_jobs_due(session, user_id=locked_user.id, now=now)
+    if (
+        isinstance(patch.has_ai_consent, bool)
+        and patch.has_ai_consent != locked_user.has_ai_consent
+    ):
+        locked_user.ai_consent_at = now if patch.has_ai_consent else None
+        mark_job_due(session, user_id=locked_user.id, kind=JobKind.INSIGHTS, now=now)
 
 
 def _check_age(age: int) -> None:
