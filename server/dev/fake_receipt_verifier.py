@@ -15,7 +15,6 @@ from dawnleaf.billing.verifier import (
     SubscriptionStatus,
 )
 
-KEY_PREFIX = "dawnleaf:fake-subscription:"
 KEY_LIFETIME = timedelta(days=400)
 STATE_ADAPTER = TypeAdapter(SubscriptionState)
 
@@ -33,8 +32,9 @@ class FakeReceipt(BaseModel):
 class FakeReceiptVerifier:
     """The first use of a receipt creates its subscription. Later uses return the stored state."""
 
-    def __init__(self, redis: Redis) -> None:
+    def __init__(self, redis: Redis, key_prefix: str) -> None:
         self._redis = redis
+        self._key_prefix = f"{key_prefix}fake-subscription:"
         self.is_available = True
 
     def verify_receipt(self, receipt: str) -> SubscriptionState:
@@ -60,7 +60,7 @@ class FakeReceiptVerifier:
     ) -> SubscriptionState:
         if not self.is_available:
             raise BillingPlatformError("FakeReceiptVerifier.is_available is False")
-        stored_state = self._redis.get(KEY_PREFIX + original_transaction_id)
+        stored_state = self._redis.get(self._key_prefix + original_transaction_id)
         if not isinstance(stored_state, bytes | str):
             raise InvalidReceiptError(f"Unknown original_transaction_id={original_transaction_id}")
         return STATE_ADAPTER.validate_json(stored_state)
@@ -75,7 +75,7 @@ class FakeReceiptVerifier:
 
     def _store_state(self, state: SubscriptionState, *, only_if_absent: bool) -> None:
         self._redis.set(
-            KEY_PREFIX + state.original_transaction_id,
+            self._key_prefix + state.original_transaction_id,
             STATE_ADAPTER.dump_json(state),
             ex=KEY_LIFETIME,
             nx=only_if_absent,

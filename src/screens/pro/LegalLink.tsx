@@ -24,7 +24,11 @@ export function LegalLink({label, url}: LegalLinkProps): ReactNode {
 
   return (
     <Touchable role="link" onPress={openLink} style={styles.link}>
-      <AppText variant="caption" color="primary" isCentered>
+      <AppText
+        variant="caption"
+        color="primary"
+        isCentered
+        maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </Touchable>

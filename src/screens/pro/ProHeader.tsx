@@ -17,20 +17,25 @@ export function ProHeader({
   overline,
   title,
 }: ProHeaderProps): ReactNode {
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  // An enlarged title would overlap the sun.
+  const hasSunrise = fontScale <= 1;
 
   return (
-    <GradientHeader hasSunrise>
+    <GradientHeader hasSunrise={hasSunrise}>
       <View style={styles.toolbar}>{toolbar}</View>
       <View style={styles.titles}>
-        <AppText variant="bodyStrong" color="headerAccent">
+        <AppText
+          variant="bodyStrong"
+          color="headerAccent"
+          maxFontSizeMultiplier={1.5}>
           {overline}
         </AppText>
         <AppText
           role="heading"
           variant={width < LARGE_TITLE_MIN_WIDTH ? 'stateTitle' : 'screenTitle'}
           color="onHeader"
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={1.15}>
           {title}
         </AppText>
       </View>
