@@ -12,7 +12,7 @@ import {selectUndoableMutationId} from '../../../src/store/snackbar/selectors';
 import {runSnackbarAction} from '../../../src/store/snackbar/thunks';
 import {SNACKBAR_DURATION_MS} from '../../../src/sync/startApp';
 import type {FakeRequest, FakeResponse} from '../../support/api/types';
-import {createServer, waitUntilIdle} from './fixtures';
+import {advanceTime, createServer, waitUntilIdle} from './fixtures';
 
 export const EDITS = [
   'addBook',
@@ -87,8 +87,8 @@ export class Simulation {
       await this.deliverRequests(deviceIndex, Infinity);
       await device.setOnline(true);
     }
-    jest.advanceTimersByTime(60_000);
-    await waitUntilIdle();
+    // Two backoff periods: `/events` can be refused once before it has a new token.
+    await advanceTime(120_000);
   }
 
   stop() {
