@@ -122,3 +122,11 @@ it('expands to the imported passage', async () => {
 
   expect(screen.getByText(PASSAGE)).toBeVisible();
 });
+
+it('shows the opening only once when an unedited import expands', async () => {
+  await renderTipCard({text: 'An early-morning walk…', highlightText: PASSAGE});
+
+  await pressButton('Read the passage');
+
+  expect(screen.getAllByText(/An early-morning walk/)).toHaveLength(1);
+});

@@ -1,21 +1,13 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {BounceIn} from 'react-native-reanimated';
 import type {Tip} from '../../api/models';
 import {useAppDispatch} from '../../store/hooks';
 import {setTipFavorite} from '../../store/library/thunks';
 import {MOTION_DURATION_MS, sizes} from '../../theme';
 import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
-
-const PEAK_SCALE = 1.35;
-const PHASE_TIMING = {duration: MOTION_DURATION_MS / 2};
 
 interface FavoriteButtonProps {
   tip: Tip;
@@ -24,22 +16,20 @@ interface FavoriteButtonProps {
 export function FavoriteButton({tip}: FavoriteButtonProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.get()}],
-  }));
+  // Only a press animates the heart: not a mount, and not a list that recycles the button.
+  const [pressedTipId, setPressedTipId] = useState<string | null>(null);
+  const isAnimated = tip.isFavorite && pressedTipId === tip.id;
 
   const handlePress = (): void => {
-    if (!tip.isFavorite) {
-      scale.set(
-        withSequence(
-          withTiming(PEAK_SCALE, PHASE_TIMING),
-          withTiming(1, PHASE_TIMING),
-        ),
-      );
-    }
+    setPressedTipId(tip.isFavorite ? null : tip.id);
     dispatch(setTipFavorite(tip.id, !tip.isFavorite));
   };
+
+  const icon = tip.isFavorite ? (
+    <Icon name="heart" color="primary" />
+  ) : (
+    <Icon name="heart-outline" />
+  );
 
   return (
     <Touchable
@@ -48,12 +38,13 @@ export function FavoriteButton({tip}: FavoriteButtonProps): ReactNode {
       aria-checked={tip.isFavorite}
       onPress={handlePress}
       style={styles.button}>
-      <Animated.View style={animatedStyle}>
-        <Icon
-          name={tip.isFavorite ? 'heart' : 'heart-outline'}
-          color={tip.isFavorite ? 'primary' : 'textSecondary'}
-        />
-      </Animated.View>
+      {isAnimated ? (
+        <Animated.View entering={BounceIn.duration(MOTION_DURATION_MS)}>
+          {icon}
+        </Animated.View>
+      ) : (
+        icon
+      )}
     </Touchable>
   );
 }

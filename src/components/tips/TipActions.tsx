@@ -1,4 +1,4 @@
-import {memo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {TipWithBook} from '../../api/models';
@@ -17,38 +17,36 @@ interface MenuState {
 }
 
 /** The favorite and menu buttons at the end of a card's footer. */
-export const TipActions = memo(
-  ({tip, book, onDelete}: TipActionsProps): ReactNode => {
-    const {t} = useTranslation();
-    // The menu mounts on first use, and unmounts if a list recycles the card for another tip.
-    const [menu, setMenu] = useState<MenuState | null>(null);
+export function TipActions({tip, book, onDelete}: TipActionsProps): ReactNode {
+  const {t} = useTranslation();
+  // The menu mounts on first use, and unmounts if a list recycles the card for another tip.
+  const [menu, setMenu] = useState<MenuState | null>(null);
 
-    const handleMenuPress = (): void => {
-      Keyboard.dismiss();
-      setMenu({tipId: tip.id, isVisible: true});
-    };
+  const handleMenuPress = (): void => {
+    Keyboard.dismiss();
+    setMenu({tipId: tip.id, isVisible: true});
+  };
 
-    return (
-      <View style={styles.row}>
-        <FavoriteButton tip={tip} />
-        <IconButton
-          icon="dots-horizontal"
-          label={t('library.tip.menu')}
-          onPress={handleMenuPress}
+  return (
+    <View style={styles.row}>
+      <FavoriteButton tip={tip} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('library.tip.menu')}
+        onPress={handleMenuPress}
+      />
+      {menu?.tipId === tip.id && (
+        <TipMenu
+          tip={tip}
+          book={book}
+          isVisible={menu.isVisible}
+          onClose={() => setMenu({...menu, isVisible: false})}
+          onDelete={onDelete}
         />
-        {menu?.tipId === tip.id && (
-          <TipMenu
-            tip={tip}
-            book={book}
-            isVisible={menu.isVisible}
-            onClose={() => setMenu({...menu, isVisible: false})}
-            onDelete={onDelete}
-          />
-        )}
-      </View>
-    );
-  },
-);
+      )}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', marginRight: -spacing.md},

@@ -1,13 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {TipWithBook} from '../../api/models';
-import {sizes, spacing} from '../../theme';
-import {AppText} from '../AppText';
-import {BookCover} from '../BookCover';
+import {spacing} from '../../theme';
 import {Card} from '../Card';
-import {Touchable} from '../Touchable';
-import {TipActions} from './TipActions';
+import {TipCardFooter} from './TipCardFooter';
 import {TipContent} from './TipContent';
 import {TipMetadata} from './TipMetadata';
 
@@ -19,53 +15,15 @@ interface TipCardProps extends TipWithBook {
 
 /** A tip with its book and actions. */
 export const TipCard = memo(
-  ({tip, book, isCompact = false, searchTerms}: TipCardProps): ReactNode => {
-    const navigation = useNavigation();
-
-    return (
-      <Card testID="tip-card" style={styles.card}>
-        <TipContent tip={tip} isCompact={isCompact} searchTerms={searchTerms} />
-        <TipMetadata tip={tip} />
-        <View style={styles.footer}>
-          <Touchable
-            onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
-            style={styles.book}>
-            <BookCover title={book.title} width={24} />
-            <View style={styles.bookTexts}>
-              <AppText
-                variant="captionStrong"
-                style={styles.bookText}
-                numberOfLines={1}>
-                {book.title}
-              </AppText>
-              {book.author !== null && (
-                <AppText
-                  variant="caption"
-                  style={styles.bookText}
-                  color="textSecondary"
-                  numberOfLines={1}>
-                  {book.author}
-                </AppText>
-              )}
-            </View>
-          </Touchable>
-          <TipActions tip={tip} book={book} />
-        </View>
-      </Card>
-    );
-  },
+  ({tip, book, isCompact = false, searchTerms}: TipCardProps): ReactNode => (
+    <Card testID="tip-card" style={styles.card}>
+      <TipContent tip={tip} isCompact={isCompact} searchTerms={searchTerms} />
+      <TipMetadata tip={tip} />
+      <TipCardFooter tip={tip} book={book} />
+    </Card>
+  ),
 );
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, paddingBottom: spacing.sm},
-  footer: {flexDirection: 'row', alignItems: 'center'},
-  book: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  bookTexts: {flex: 1},
-  bookText: {textAlign: 'left'},
 });

@@ -1,18 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Book} from '../../api/models';
-import {AppText} from '../../components/AppText';
-import {Badge} from '../../components/Badge';
 import {BookCover} from '../../components/BookCover';
 import {Icon} from '../../components/Icon';
 import {MatchedText} from '../../components/MatchedText';
 import {Touchable} from '../../components/Touchable';
-import {useAppSelector} from '../../store/hooks';
-import {selectBookTipCount} from '../../store/library/selectors';
 import {createThemedStyles, radii, spacing} from '../../theme';
-import {BookStatusBadge} from './BookStatusBadge';
+import {BookRowMetadata} from './BookRowMetadata';
 
 interface BookRowProps {
   book: Book;
@@ -24,12 +19,8 @@ interface BookRowProps {
 
 export const BookRow = memo(
   ({book, isFirst, isLast, searchTerms}: BookRowProps): ReactNode => {
-    const {t} = useTranslation();
     const styles = useStyles();
     const navigation = useNavigation();
-    const tipCount = useAppSelector(state =>
-      selectBookTipCount(state, book.id),
-    );
 
     return (
       <View
@@ -62,15 +53,7 @@ export const BookRow = memo(
                 searchTerms={searchTerms}
               />
             )}
-            <View style={styles.metadata}>
-              <BookStatusBadge status={book.status} />
-              {book.isPaused && (
-                <Badge icon="pause" tone="accent" label={t('library.paused')} />
-              )}
-              <AppText variant="caption" color="textSecondary">
-                {t('library.tipCount', {count: tipCount})}
-              </AppText>
-            </View>
+            <BookRowMetadata book={book} />
           </View>
           <Icon name="chevron-right" size={22} />
         </Touchable>
@@ -99,12 +82,4 @@ const useStyles = createThemedStyles(colors => ({
   texts: {flex: 1},
   // Keeps a right-to-left title beside its cover.
   text: {textAlign: 'left'},
-  metadata: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
-  },
 }));

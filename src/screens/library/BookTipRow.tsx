@@ -52,33 +52,37 @@ export const BookTipRow = memo(({tip, book}: TipWithBook): ReactNode => {
     );
   };
 
+  const renderCard = (isSwiped: boolean): ReactNode => (
+    <Card testID="tip-row" style={styles.card}>
+      <TipContent
+        tip={tip}
+        isCompact
+        buttonProps={{
+          accessibilityHint: t('library.tip.editHint'),
+          accessibilityActions: [
+            {name: 'delete', label: t('library.tip.delete')},
+          ],
+          onAccessibilityAction: ({nativeEvent}) =>
+            nativeEvent.actionName === 'delete' && handleDelete(),
+          onPress: () =>
+            !isSwiped && navigation.navigate('TipEditor', {tipId: tip.id}),
+          style: styles.textButton,
+        }}
+      />
+      <View style={styles.footer}>
+        <TipMetadata tip={tip} fallbackCaption={formatDate(tip.createdAt)} />
+        <TipActions tip={tip} book={book} onDelete={handleDelete} />
+      </View>
+    </Card>
+  );
+
   return (
     <Animated.View style={[styles.row, animatedStyle]}>
-      <SwipeToDelete itemId={tip.id} onDelete={handleDelete}>
-        <Card testID="tip-row" style={styles.card}>
-          <TipContent
-            tip={tip}
-            isCompact
-            buttonProps={{
-              accessibilityHint: t('library.tip.editHint'),
-              accessibilityActions: [
-                {name: 'delete', label: t('library.tip.delete')},
-              ],
-              onAccessibilityAction: ({nativeEvent}) =>
-                nativeEvent.actionName === 'delete' && handleDelete(),
-              onPress: () => navigation.navigate('TipEditor', {tipId: tip.id}),
-              style: styles.textButton,
-            }}
-          />
-          <View style={styles.footer}>
-            <TipMetadata
-              tip={tip}
-              fallbackCaption={formatDate(tip.createdAt)}
-            />
-            <TipActions tip={tip} book={book} onDelete={handleDelete} />
-          </View>
-        </Card>
-      </SwipeToDelete>
+      <SwipeToDelete
+        itemId={tip.id}
+        onDelete={handleDelete}
+        renderRow={renderCard}
+      />
     </Animated.View>
   );
 });

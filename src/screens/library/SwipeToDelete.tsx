@@ -1,7 +1,7 @@
 import {useRecyclingState} from '@shopify/flash-list';
 import {useLayoutEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -16,16 +16,17 @@ interface SwipeToDeleteProps {
   /** The row closes when a list recycles it for another id. */
   itemId: string;
   onDelete: () => void;
-  children: ReactNode;
+  renderRow: (isRevealed: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
   itemId,
   onDelete,
-  children,
+  renderRow,
 }: SwipeToDeleteProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {width} = useWindowDimensions();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
 
@@ -51,22 +52,20 @@ export function SwipeToDelete({
   return (
     <Swipeable
       ref={swipeableRef}
+      // A closed row leaves rightward drags to the swipe-back gesture of iOS.
+      dragOffsetFromLeft={isRevealed ? undefined : width}
       overshootFriction={8}
       renderRightActions={renderRightActions}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={styles.container}>
-      <View collapsable={false} style={isRevealed && styles.inert}>
-        {children}
-      </View>
+      {renderRow(isRevealed)}
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   container: {overflow: 'visible'},
-  // The touch that swipes or closes the row must not press its content.
-  inert: {pointerEvents: 'none'},
   action: {width: ACTION_WIDTH, paddingLeft: spacing.sm},
   button: {
     flex: 1,
