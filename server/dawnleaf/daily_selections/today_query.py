@@ -49,11 +49,11 @@ def _select_tips_as_json() -> ScalarSelect[Any]:
 
 
 def _select_ready_insights_as_json() -> ScalarSelect[Any]:
-    insights = func.json_agg(Insight.__table__.table_valued()).aggregate_order_by(Insight.position)
+    insight = Insight.__table__.alias()
     return (
-        select(insights)
-        .where(Insight.user_id == User.id, Insight.date == LatestSelection.date)
-        .where(Insight.status == GenerationStatus.READY)
+        select(func.json_agg(insight.table_valued()).aggregate_order_by(insight.c.position))
+        .where(insight.c.user_id == User.id, insight.c.date == LatestSelection.date)
+        .where(insight.c.status == GenerationStatus.READY)
         .scalar_subquery()
     )
 
