@@ -10,7 +10,7 @@ import {PageIntroduction} from '../../components/PageIntroduction';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormSubmission} from '../../hooks/useFormSubmission';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {useAppDispatch} from '../../store/hooks';
 import {
   confirmPasswordReset,
@@ -29,7 +29,7 @@ export function ResetConfirmationForm({
 }: ResetConfirmationFormProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const [isResending, setIsResending] = useState(false);
   const form = useForm({
     resolver: zodResolver(resetConfirmationSchema),

@@ -10,7 +10,7 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useFormSubmission} from '../../hooks/useFormSubmission';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -36,7 +36,7 @@ export function SignInScreen({
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const expiredEmail = useAppSelector(selectExpiredEmail);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const [mode, setMode] = useState<AuthMode>('signIn');
   const isSignUp = mode === 'signUp';
   const form = useForm({
