@@ -4,9 +4,8 @@ import type {ExportFormat} from '../../api/generated';
 import {i18n} from '../../i18n';
 import {selectLocalDate} from '../device/selectors';
 import {showSnackbar} from '../snackbar/slice';
-import {selectPendingCount, selectSyncErrorCode} from '../sync/selectors';
-import {syncNow} from '../sync/thunks';
 import type {AppThunk} from '../types';
+import {flushPendingMutations} from './flushPendingMutations';
 import {TRANSFER_TIMEOUT_MS} from './timeout';
 
 const FILE_TYPES: Record<ExportFormat, {extension: string; mimeType: string}> =
@@ -24,10 +23,7 @@ function restoreByteOrderMark(text: string): string {
 export const saveLibraryFile =
   (format: ExportFormat): AppThunk<Promise<void>> =>
   async (dispatch, getState, {client, services}) => {
-    // The server writes the file, so it would lack any change that is still queued.
-    if (selectPendingCount(getState()) > 0 && !(await dispatch(syncNow()))) {
-      throw new AppError(selectSyncErrorCode(getState()) ?? 'unreachable');
-    }
+    await dispatch(flushPendingMutations());
     const {data} = await exportLibrary({
       client,
       query: {format},

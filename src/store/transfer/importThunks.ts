@@ -12,14 +12,11 @@ import type {
   UndoResult,
 } from '../../api/generated';
 import type {RequestOptions} from '../../api/generated/client';
-import type {PickedFile} from '../../services/Files';
-import {selectPendingCount} from '../sync/selectors';
+import {MAX_FILE_BYTES, type PickedFile} from '../../services/Files';
 import {syncNow} from '../sync/thunks';
 import type {AppThunk} from '../types';
+import {flushPendingMutations} from './flushPendingMutations';
 import {TRANSFER_TIMEOUT_MS} from './timeout';
-
-// The server has the same limit. Checking it here avoids a long upload that must fail.
-const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
 export interface ImportSource {
   file: PickedFile;
@@ -67,14 +64,11 @@ export const previewFile =
     options: UploadOptions,
     signal: AbortSignal,
   ): AppThunk<Promise<ImportPreview>> =>
-  async (dispatch, getState, {client}) => {
+  async (dispatch, _getState, {client}) => {
     if ((options.file.sizeBytes ?? 0) > MAX_FILE_BYTES) {
       throw new AppError('import_file_too_large');
     }
-    // The server can only recognise the books and tips that it has received.
-    if (selectPendingCount(getState()) > 0) {
-      await dispatch(syncNow());
-    }
+    await dispatch(flushPendingMutations());
     const {data} = await client.post<PreviewImportResponses, unknown, true>({
       ...buildUploadRequest(options),
       url: '/imports/preview' satisfies PreviewImportData['url'],
@@ -102,6 +96,7 @@ export const importFile =
 export const revertImport =
   (importId: string): AppThunk<Promise<UndoResult>> =>
   async (dispatch, _getState, {client}) => {
+    await dispatch(flushPendingMutations());
     const {data} = await undoImport({
       client,
       path: {id: importId},
