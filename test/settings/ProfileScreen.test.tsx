@@ -74,3 +74,16 @@ it('disables Save while offline', async () => {
 
   expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
 });
+
+it('keeps a field that another device changed while the form was open', async () => {
+  const {user, account} = await renderApp({initialRoute: 'Profile'});
+  account.profile = {...account.profile, interests: ['Chess']};
+  await user.paste(screen.getByLabelText('Occupation'), 'Nurse');
+
+  await saveForm();
+
+  expect(account.profile).toMatchObject({
+    occupation: 'Nurse',
+    interests: ['Chess'],
+  });
+});

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {translateError} from '../../api/translateError';
-import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/ListRow';
 import {useServices} from '../../services/ServicesContext';
 import {requestNotificationPermission} from '../../store/device/thunks';
@@ -34,15 +33,11 @@ export function NotificationsOffRow({
     <ListRow
       icon="bell-off-outline"
       title={t('settings.preferences.notificationsOff')}
-      trailing={
-        <AppText variant="label" color="primary" maxFontSizeMultiplier={1.4}>
-          {t(
-            isPermissionDenied
-              ? 'settings.preferences.openSystemSettings'
-              : 'settings.preferences.turnOn',
-          )}
-        </AppText>
-      }
+      value={t(
+        isPermissionDenied
+          ? 'settings.preferences.openSystemSettings'
+          : 'settings.preferences.turnOn',
+      )}
       onPress={handlePress}
     />
   );

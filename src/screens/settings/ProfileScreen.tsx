@@ -11,7 +11,21 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {saveProfile} from '../../store/profile/thunks';
 import {showSnackbar} from '../../store/snackbar/slice';
 import {ProfileFields} from './ProfileFields';
-import {useProfileForm} from './useProfileForm';
+import type {ProfileDetails} from './profileSchema';
+import {useProfileForm, type ProfileForm} from './useProfileForm';
+
+/** Omits untouched fields, which another device may have changed since the form opened. */
+function pickEditedFields(
+  {name, dateOfBirth, occupation, interests}: ProfileDetails,
+  dirtyFields: ProfileForm['formState']['dirtyFields'],
+): Partial<ProfileDetails> {
+  return {
+    ...(dirtyFields.name && {name}),
+    ...(dirtyFields.dateOfBirth && {dateOfBirth}),
+    ...(dirtyFields.occupation && {occupation}),
+    ...((dirtyFields.interests || dirtyFields.interestText) && {interests}),
+  };
+}
 
 export function ProfileScreen({
   navigation,
@@ -20,13 +34,12 @@ export function ProfileScreen({
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const form = useProfileForm();
-  const {discardDialog, allowRemoval} = useUnsavedChangesGuard(
-    form.formState.isDirty,
-  );
+  const {isDirty, dirtyFields} = form.formState;
+  const {discardDialog, allowRemoval} = useUnsavedChangesGuard(isDirty);
   const {submitForm, isSubmitting, errorNotice} = useFormSubmission(
     form,
     async values => {
-      await dispatch(saveProfile(values));
+      await dispatch(saveProfile(pickEditedFields(values, dirtyFields)));
       dispatch(showSnackbar(t('settings.profile.saved')));
       allowRemoval();
       if (navigation.isFocused()) {
