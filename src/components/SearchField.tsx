@@ -18,6 +18,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (value: string) => void;
+  onFocus?: () => void;
   style?: ViewProps['style'];
 }
 
@@ -25,6 +26,7 @@ export function SearchField({
   label,
   value,
   onChangeText,
+  onFocus,
   style,
 }: SearchFieldProps): ReactNode {
   const {t} = useTranslation();
@@ -46,6 +48,8 @@ export function SearchField({
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance={colorMode}
+        maxFontSizeMultiplier={1.5}
+        onFocus={onFocus}
         returnKeyType="search"
         style={styles.input}
       />

@@ -35,3 +35,8 @@ export const searchTips = createSearch<Tip>(tip => [
   tip.highlightText,
   tip.note,
 ]);
+
+/** Fills the cache of `searchTips`, so that the first keystroke does not have to. */
+export function indexTips(tips: readonly Tip[]): void {
+  searchTips(tips, []);
+}

@@ -38,7 +38,7 @@ export const BookRow = memo(
             <MatchedText
               testID="book-title"
               variant="bookTitle"
-              numberOfLines={2}
+              numberOfLines={3}
               style={styles.text}
               text={book.title}
               searchTerms={searchTerms}

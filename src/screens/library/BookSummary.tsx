@@ -31,6 +31,7 @@ export function BookSummary({book}: BookSummaryProps): ReactNode {
         <View style={styles.texts}>
           <AppText
             role="heading"
+            maxFontSizeMultiplier={1.5}
             numberOfLines={6}
             variant={
               book.title.length > MAX_LARGE_TITLE_LENGTH

@@ -1,48 +1,44 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {FlashList, type ListRenderItem} from '@shopify/flash-list';
+import {memo, useCallback, useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import type {Book} from '../../api/models';
+import type {Book, Tip} from '../../api/models';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
-import {SectionHeader} from '../../components/SectionHeader';
 import {StateView} from '../../components/StateView';
 import {SyncRefreshControl} from '../../components/SyncRefreshControl';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useAppSelector} from '../../store/hooks';
 import {selectBookTips} from '../../store/library/selectors';
-import {spacing} from '../../theme';
-import {SuggestTipsButton} from '../pro/SuggestTipsButton';
-import {BookSummary} from './BookSummary';
+import {BookTipListHeader} from './BookTipListHeader';
 import {BookTipRow} from './BookTipRow';
+
+const DRAW_DISTANCE = 250;
+/** Position maintenance would leave a new first tip above the viewport. */
+const NO_POSITION_MAINTENANCE = {disabled: true};
 
 interface BookTipListProps {
   book: Book;
 }
 
-export function BookTipList({book}: BookTipListProps): ReactNode {
+export const BookTipList = memo(({book}: BookTipListProps): ReactNode => {
   const {t} = useTranslation();
   const bottomInset = useBottomInset();
   const tips = useAppSelector(state => selectBookTips(state, book.id));
+  // Rows outside the viewport mount after the first paint.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+
+  const renderItem = useCallback<ListRenderItem<Tip>>(
+    ({item}) => <BookTipRow tip={item} book={book} />,
+    [book],
+  );
 
   return (
     <FlashList
       data={tips}
       keyExtractor={tip => tip.id}
-      renderItem={({item}) => <BookTipRow tip={item} book={book} />}
+      renderItem={renderItem}
+      drawDistance={drawDistance}
       ListHeaderComponent={
-        <>
-          <BookSummary book={book} />
-          <View style={styles.heading}>
-            <SectionHeader
-              title={
-                tips.length === 0
-                  ? t('library.bookDetail.tips')
-                  : t('library.tipCount', {count: tips.length})
-              }
-              trailing={<SuggestTipsButton bookId={book.id} />}
-            />
-          </View>
-        </>
+        <BookTipListHeader book={book} tipCount={tips.length} />
       }
       ListEmptyComponent={
         <StateView
@@ -52,14 +48,10 @@ export function BookTipList({book}: BookTipListProps): ReactNode {
         />
       }
       refreshControl={<SyncRefreshControl />}
-      maintainVisibleContentPosition={{disabled: true}}
+      maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       contentContainerStyle={{
         paddingBottom: bottomInset + FLOATING_BUTTON_CLEARANCE,
       }}
     />
   );
-}
-
-const styles = StyleSheet.create({
-  heading: {paddingVertical: spacing.sm, paddingHorizontal: spacing.lg},
 });

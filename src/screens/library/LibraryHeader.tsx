@@ -1,11 +1,18 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {GradientHeader} from '../../components/GradientHeader';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {SearchField} from '../../components/SearchField';
 import {useAppSelector} from '../../store/hooks';
-import {selectBooks, selectTipCount} from '../../store/library/selectors';
+import {
+  selectBooks,
+  selectTipCount,
+  selectTips,
+} from '../../store/library/selectors';
+import type {RootState} from '../../store/types';
+import {indexTips} from '../../utils/searchLibrary';
 import {PullProgressBanner} from './PullProgressBanner';
 
 interface LibraryHeaderProps {
@@ -18,6 +25,7 @@ export function LibraryHeader({
   onQueryChange,
 }: LibraryHeaderProps): ReactNode {
   const {t} = useTranslation();
+  const store = useStore<RootState>();
   const bookCount = useAppSelector(state => selectBooks(state).length);
   const tipCount = useAppSelector(selectTipCount);
   const hasBooks = bookCount > 0;
@@ -45,6 +53,7 @@ export function LibraryHeader({
             label={t('library.search.label')}
             value={query}
             onChangeText={onQueryChange}
+            onFocus={() => indexTips(selectTips(store.getState()))}
           />
         )}
       </GradientHeader>

@@ -28,6 +28,9 @@ import {NoMatchesView} from './NoMatchesView';
 import {TipListItem} from './TipListItem';
 import {useLibraryItems} from './useLibraryItems';
 
+/** Each keystroke renders every mounted row, so few are kept outside the viewport. */
+const SEARCH_DRAW_DISTANCE = 100;
+
 interface LibraryListProps {
   query: string;
   onQueryChange: (query: string) => void;
@@ -81,6 +84,7 @@ export const LibraryList = memo(
         keyExtractor={item => item.key}
         getItemType={item => item.type}
         renderItem={renderItem}
+        drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : undefined}
         ListHeaderComponent={
           <LibraryFilters
             isSearching={isSearching}
