@@ -2,6 +2,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
+from pydantic import TypeAdapter
 
 from dawnleaf.dependencies import AppServices, CurrentUserId
 from dawnleaf.exports.csv_format import render_csv
@@ -45,9 +46,8 @@ def export_library(
     content: str | bytes
     match export_format:
         case ExportFormat.JSON:
-            content = ExportDocument(exported_at=now, books=books).model_dump_json(
-                exclude_none=True
-            )
+            document = ExportDocument(exported_at=now, books=books)
+            content = TypeAdapter(ExportDocument).dump_json(document, exclude_none=True)
             extension = "json"
         case ExportFormat.CSV:
             content = render_csv(books)

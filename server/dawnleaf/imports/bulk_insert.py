@@ -1,4 +1,5 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
 from typing import cast
 
 from psycopg import Connection, sql
@@ -6,14 +7,14 @@ from sqlalchemy.orm import Session
 
 from dawnleaf.database import Base
 
+Row = dict[str, object]
 
-def copy_rows(
-    session: Session,
-    model: type[Base],
-    rows: Sequence[Mapping[str, object]],
-    **shared_values: object,
-) -> None:
-    """Insert `rows` with COPY, in the session's transaction.
+
+@contextmanager
+def open_row_writer(
+    session: Session, model: type[Base], **shared_values: object
+) -> Iterator[Callable[[Row], None]]:
+    """Yield a function that inserts a row with COPY, in the session's transaction.
 
     A row and `shared_values` together must give every column of `model`.
     """
@@ -23,6 +24,17 @@ def copy_rows(
     )
     connection = cast(Connection, session.connection().connection.driver_connection)
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row in rows:
-            values = {**row, **shared_values}
+
+        def write_row(row: Row) -> None:
+            values = row | shared_values
             copy.write_row([values[name] for name in column_names])
+
+        yield write_row
+
+
+def copy_rows(
+    session: Session, model: type[Base], rows: Iterable[Row], **shared_values: object
+) -> None:
+    with open_row_writer(session, model, **shared_values) as write_row:
+        for row in rows:
+            write_row(row)

@@ -13,8 +13,10 @@ BookT = TypeVar("BookT", bound=Hashable)
 # Keeps time linear in a file that gives one title thousands of authors.
 MAX_COMPARED_AUTHOR_COUNT = 20
 TYPOGRAPHIC_EQUIVALENTS = {"\u2018": "'", "\u2019": "'", "\u201c": '"', "\u201d": '"'}
-# A word in scripts that separate words with spaces; a single character in all others.
-TOKEN_PATTERN = re.compile(r"[0-9a-z\u00c0-\u0dff\u1e00-\u1fff]+|\S")
+# A word in scripts that separate words with spaces, or any other character but punctuation.
+TOKEN_PATTERN = re.compile(r"[0-9a-z\u00c0-\u0dff\u1e00-\u1fff]+|[^\s.,;:!?\"'«»()。、「」]")
+INVISIBLE_PATTERN = re.compile(r"[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+ACCENT_PATTERN = re.compile(r"[\u0300-\u036f]")
 
 
 def fold_text(text: str) -> str:
@@ -27,7 +29,7 @@ def fold_text(text: str) -> str:
 
 def compute_text_key(text: str) -> str:
     # Whitespace is dropped because Kindle's desktop apps insert spaces around punctuation.
-    return "".join(fold_text(text).split())
+    return "".join(fold_text(INVISIBLE_PATTERN.sub("", text)).split())
 
 
 def compute_fingerprint(text: str) -> bytes:
@@ -41,12 +43,22 @@ def join_tokens(text: str) -> str:
 
 
 def split_author_names(author: str | None) -> frozenset[str]:
-    return frozenset(re.findall(r"\w+", fold_text(author or "")))
+    decomposed_author = unicodedata.normalize("NFD", fold_text(author or ""))
+    tokens = TOKEN_PATTERN.findall(ACCENT_PATTERN.sub("", decomposed_author))
+    return frozenset(token for token in tokens if token[0].isalnum())
+
+
+def is_abbreviation(names: frozenset[str], full_names: frozenset[str]) -> bool:
+    """Return whether each of `names` is one of `full_names`, or the initial of another."""
+    return names - full_names <= {name[0] for name in full_names - names}
+
+
+def are_names_compatible(names: frozenset[str], other_names: frozenset[str]) -> bool:
+    return is_abbreviation(names, other_names) or is_abbreviation(other_names, names)
 
 
 def are_authors_compatible(author: str | None, other_author: str | None) -> bool:
-    names, other_names = split_author_names(author), split_author_names(other_author)
-    return names <= other_names or other_names <= names
+    return are_names_compatible(split_author_names(author), split_author_names(other_author))
 
 
 class BookIndex(Generic[BookT]):
@@ -62,7 +74,7 @@ class BookIndex(Generic[BookT]):
     def find_books(self, title: str, author: str | None) -> list[BookT]:
         """Return the books with this `title` and `author`.
 
-        A missing middle name, co-author or author also matches, if only one book then does.
+        Initials or a missing middle name, co-author or author also match, if only one book does.
         """
         books_by_author = self._entries.get(compute_text_key(title), {})
         names = split_author_names(author)
@@ -71,7 +83,7 @@ class BookIndex(Generic[BookT]):
         similar_books = {
             book
             for indexed_names, books in islice(books_by_author.items(), MAX_COMPARED_AUTHOR_COUNT)
-            if names < indexed_names or indexed_names < names
+            if are_names_compatible(names, indexed_names)
             for book in books
         }
         return list(similar_books) if len(similar_books) == 1 else []

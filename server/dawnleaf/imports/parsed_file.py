@@ -1,9 +1,10 @@
 """The result of parsing a file, whatever its format."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import StrEnum, auto
 
 from dawnleaf.exports.records import BookRecord
+from dawnleaf.imports.parsers.annotations import Annotation
 from dawnleaf.imports.parsers.text import clean_line, shorten_text
 from dawnleaf.schemas import Schema
 
@@ -32,6 +33,8 @@ class SkipReason(StrEnum):
     MISSING_TITLE = auto()
     TOO_LONG = auto()
     NOTE_TRUNCATED = auto()
+    NOTE_ON_SAVED_TIP = auto()
+    RESIZED = auto()
     INVALID_DATE = auto()
     UNREAD_BOOK = auto()
     ARTICLE = auto()
@@ -72,3 +75,5 @@ class ParsedFile:
     format: FileFormat
     books: list[BookRecord]
     skipped: SkippedEntries
+    # The highlights that a later entry resizes, by index in `books`.
+    earlier_versions: dict[int, list[Annotation]] = field(default_factory=dict)

@@ -1,6 +1,6 @@
 from copy import deepcopy
 
-from dawnleaf.imports.parsed_file import ParsedFile, SkippedGroup, SkipReason
+from dawnleaf.imports.parsed_file import ParsedFile, SkippedGroup
 from dawnleaf.imports.planning import BookPlan
 from dawnleaf.imports.schemas import BookPreview, ImportPreview
 
@@ -23,7 +23,7 @@ def build_book_preview(index: int, plan: BookPlan) -> BookPreview:
         status=plan.record.status,
         is_in_library=plan.saved_book_id is not None,
         new_tip_count=len(plan.new_tips),
-        saved_tip_count=plan.saved_tip_count,
+        saved_tip_count=len(plan.saved_tip_ids),
         long_tip_count=sum(tip.highlight_text is not None for _, tip in plan.new_tips),
         sample_tips=[tip.text for _, tip in plan.new_tips[:SAMPLE_TIP_COUNT]],
     )
@@ -32,5 +32,6 @@ def build_book_preview(index: int, plan: BookPlan) -> BookPreview:
 def list_skipped_groups(parsed_file: ParsedFile, plans: list[BookPlan]) -> list[SkippedGroup]:
     skipped = deepcopy(parsed_file.skipped)
     for plan in plans:
-        skipped.add_entry(SkipReason.DELETED, plan.record.title, plan.deleted_tip_count)
+        for reason, count in plan.skipped_counts.items():
+            skipped.add_entry(reason, plan.record.title, count)
     return skipped.list_groups()

@@ -8,14 +8,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dawnleaf.exports.records import BookRecord, TipRecord
-from dawnleaf.imports.bulk_insert import copy_rows
+from dawnleaf.imports.bulk_insert import Row, copy_rows, open_row_writer
 from dawnleaf.imports.models import Import, ImportedBook, ImportedTip
 from dawnleaf.imports.planning import BookPlan
 from dawnleaf.library.models import Book, Tip
 from dawnleaf.sync.versions import reserve_sync_versions
 from dawnleaf.users.models import User
-
-Row = dict[str, object]
 
 
 def find_import(session: Session, *, user_id: UUID, idempotency_key: UUID) -> Import | None:
@@ -80,13 +78,24 @@ def insert_books(
 def insert_tips(
     session: Session, file_import: Import, plans: dict[UUID, BookPlan], versions: range
 ) -> None:
-    tip_rows: list[Row] = []
-    imported_rows: list[Row] = []
-    for book_id, plan in plans.items():
-        for fingerprint, tip in plan.new_tips:
-            row = build_row(tip, file_import, versions[len(tip_rows) :])
-            row |= {"id": uuid4(), "book_id": book_id}
-            tip_rows.append(row)
+    imported_rows: list[Row] = [
+        {
+            "book_id": book_id,
+            "tip_id": tip_id,
+            "fingerprint": fingerprint,
+            "initial_updated_at": None,
+        }
+        for book_id, plan in plans.items()
+        for fingerprint, tip_id in plan.unrecorded_tip_ids.items()
+    ]
+    new_tips = ((book_id, *tip) for book_id, plan in plans.items() for tip in plan.new_tips)
+    with open_row_writer(session, Tip, user_id=file_import.user_id) as write_row:
+        for index, (book_id, fingerprint, tip) in enumerate(new_tips):
+            row = build_row(tip, file_import, versions[index:]) | {
+                "id": uuid4(),
+                "book_id": book_id,
+            }
+            write_row(row)
             imported_rows.append(
                 {
                     "book_id": book_id,
@@ -95,16 +104,6 @@ def insert_tips(
                     "initial_updated_at": row["updated_at"],
                 }
             )
-        imported_rows.extend(
-            {
-                "book_id": book_id,
-                "tip_id": tip_id,
-                "fingerprint": fingerprint,
-                "initial_updated_at": None,
-            }
-            for fingerprint, tip_id in plan.unrecorded_tip_ids.items()
-        )
-    copy_rows(session, Tip, tip_rows, user_id=file_import.user_id)
     copy_rows(
         session, ImportedTip, imported_rows, user_id=file_import.user_id, import_id=file_import.id
     )

@@ -8,6 +8,8 @@ from tests.imports.support import build_clipping, count_skipped, list_texts, lis
     [
         ("Start small today", "Start small"),
         ("Start small", "Start small today"),
+        ("Start small today.", "Start small."),
+        ("tart small tod", "Start small today"),
         ("千里之行始于足下", "千里之行"),
     ],
 )
@@ -39,6 +41,19 @@ def test_separate_highlight_with_contained_text_is_kept(
     )
 
     assert list_texts(parsed_file) == ["Start small today", later_text]
+
+
+@pytest.mark.parametrize("texts", [["Rule 1", "Rule 10"], ["Learn C++", "Learn C#"], ["😀", "🎉"]])
+def test_similar_texts_at_one_location_are_both_kept(texts):
+    assert list_texts(parse_text(*map(build_clipping, texts))) == texts
+
+
+def test_word_highlighted_inside_a_passage_does_not_replace_it():
+    passage = "One must still have chaos in oneself to give birth to a dancing star."
+
+    parsed_file = parse_text(build_clipping(passage), build_clipping("chaos", location="11"))
+
+    assert list_texts(parsed_file) == [passage, "chaos"]
 
 
 def test_note_moves_to_the_resized_highlight():

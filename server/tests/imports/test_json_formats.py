@@ -81,3 +81,14 @@ def test_invalid_tip_in_an_export_does_not_exclude_the_others():
 
     assert list_texts(parsed_file) == ["Simplify"]
     assert count_skipped(parsed_file) == {"malformed": 1}
+
+
+def test_koreader_times_decide_which_version_is_later():
+    entries = [
+        {"text": "Start small", "page": 3, "time": 9},
+        {"text": "Start small today", "page": 3, "time": 5},
+    ]
+
+    parsed_file = parse_text(json.dumps({"title": "Walden", "entries": entries}))
+
+    assert list_texts(parsed_file) == ["Start small"]

@@ -79,9 +79,22 @@ def test_title_line_is_split_into_title_and_author(title_line, expected_title, e
     assert (book.title, book.author) == (expected_title, expected_author)
 
 
-@pytest.mark.parametrize("title", [f"\ufeff{WALDEN}", "walden (Henry  David Thoreau)", "WALDEN"])
-def test_spellings_of_one_title_give_one_book(title):
-    parsed_file = parse_text(build_clipping("Simplify"), build_clipping("Live deep", title=title))
+@pytest.mark.parametrize(
+    ("title", "other_title"),
+    [
+        (WALDEN, f"\ufeff{WALDEN}"),
+        (WALDEN, f"\u200b{WALDEN}"),
+        (WALDEN, "walden (Henry  David Thoreau)"),
+        (WALDEN, "Walden (Henry D. Thoreau)"),
+        (WALDEN, "WALDEN"),
+        ("Villette (Brontë, Charlotte)", "Villette (Charlotte Bronte)"),
+        ("こころ (夏目 漱石)", "こころ (夏目漱石)"),
+    ],
+)
+def test_spellings_of_one_title_give_one_book(title, other_title):
+    parsed_file = parse_text(
+        build_clipping("Simplify", title=title), build_clipping("Live deep", title=other_title)
+    )
 
     assert [len(book.tips) for book in parsed_file.books] == [2]
 
@@ -111,6 +124,7 @@ def test_line_breaks_become_line_feeds(line_break):
         (build_clipping("News", kind="Clip This Article"), "article"),
         (build_clipping("<You have reached the clipping limit for this item>"), "clipping_limit"),
         (build_clipping(" <您已达到本内容的剪贴上限>"), "clipping_limit"),
+        (build_clipping("\uff1cクリップの上限に達しました\uff1e"), "clipping_limit"),
         (build_clipping("simplify", location="70"), "duplicate"),
         pytest.param(build_clipping("a" * 10_001), "too_long", id="too_long"),
     ],
@@ -120,6 +134,33 @@ def test_entry_between_two_highlights_is_skipped_with_its_reason(entry, expected
 
     assert list_texts(parsed_file) == ["Simplify", "Live deep"]
     assert count_skipped(parsed_file) == {expected_reason: 1}
+
+
+@pytest.mark.parametrize("damaged_separator", ["\n", "==========\n", "\n=====\n"])
+def test_entries_without_a_separator_line_stay_apart(damaged_separator):
+    first_entry = build_clipping("Simplify").replace("\n==========\n", damaged_separator)
+
+    parsed_file = parse_text(first_entry, build_clipping("Be kind", title="Emma (Austen)"))
+
+    assert [book.title for book in parsed_file.books] == ["Walden", "Emma"]
+    assert list_texts(parsed_file) == ["Simplify", "Be kind"]
+
+
+def test_truncated_entry_does_not_hide_the_next_one():
+    parsed_file = parse_text(f"{WALDEN}\n- Your Highl\n", build_clipping("Live deep"))
+
+    assert list_texts(parsed_file) == ["Live deep"]
+    assert count_skipped(parsed_file) == {"malformed": 1}
+
+
+def test_line_above_a_title_is_not_counted_as_an_entry():
+    assert count_skipped(parse_text("### Synced ###\n", build_clipping("Simplify"))) == {}
+
+
+def test_list_inside_a_highlight_is_not_another_entry():
+    text = "Each morning:\n- Note 3 things\n- Highlight page 2"
+
+    assert list_texts(parse_text(build_clipping(text))) == [text]
 
 
 def test_text_before_a_clipping_limit_placeholder_is_kept():

@@ -53,3 +53,12 @@ def test_bookmark_does_not_take_the_next_text():
 
     assert list_texts(parsed_file) == ["Simplify"]
     assert count_skipped(parsed_file) == {"bookmark": 1}
+
+
+def test_unescaped_clipping_limit_placeholder_is_reported():
+    parsed_file = parse_text(
+        "<div class='bookTitle'>Walden</div>",
+        "<div class='noteText'><You have reached the clipping limit for this item></div>",
+    )
+
+    assert count_skipped(parsed_file) == {"clipping_limit": 1}

@@ -6,6 +6,7 @@ from tests.imports.support import (
     find_book_url,
     find_tip_url,
     import_file,
+    preview_file,
     pull_library,
     pull_texts,
 )
@@ -49,6 +50,16 @@ def test_renamed_book_is_not_imported_again(client):
     assert [book["title"] for book in pull_library(client)["books"]] == ["Life in the Woods"]
 
 
+def test_tip_moved_to_another_book_counts_as_saved(client, session, user):
+    import_file(client, CONTENT)
+    other_book = create_book(session, user, title="Emma")
+    client.patch(find_tip_url(client, "Simplify"), json={"bookId": str(other_book.id)})
+
+    [book] = preview_file(client, CONTENT)["books"]
+
+    assert book["savedTipCount"] == 2
+
+
 def test_deleted_tip_is_skipped_with_its_reason(client):
     import_file(client, CONTENT)
     client.delete(find_tip_url(client, "Simplify"))
@@ -67,6 +78,14 @@ def test_deleted_tip_is_restored_from_a_backup(client):
     import_file(client, backup)
 
     assert pull_texts(client) == ["Live deep", "Simplify"]
+
+
+def test_row_copied_in_an_exported_csv_and_retitled_becomes_a_new_book(client):
+    import_file(client, CONTENT)
+    backup = client.get("/export", params={"format": "csv"}).text
+    copied_row = backup.splitlines()[-1].replace("Walden", "Emma")
+
+    assert import_file(client, backup + copied_row)["addedBookCount"] == 1
 
 
 def test_deleted_book_can_be_imported_again(client):

@@ -1,16 +1,20 @@
 """Highlights and notes as a reading app recorded them, before they become tips."""
 
+import re
 from bisect import bisect_left
 from dataclasses import dataclass
 from functools import cache
 
-from dawnleaf.imports.comparison import join_tokens
+from dawnleaf.imports.comparison import compute_text_key, join_tokens
 from dawnleaf.imports.parsers.positions import Position
 from dawnleaf.library.schemas import MAX_NOTE_LENGTH
 
 # Bounds the comparisons for each annotation, so that time stays linear in a file whose
 # annotations all share one position.
 NEIGHBOR_COUNT = 16
+# A smaller fragment from the middle of a passage is a separate highlight, such as a new word.
+MIN_RESIZED_FRACTION = 0.25
+PHRASE_PATTERN = re.compile(r" [^\d ]+ .*\D ")
 
 
 @dataclass(slots=True, eq=False)
@@ -22,6 +26,8 @@ class Annotation:
     is_note: bool = False
     is_favorite: bool = False
     is_hidden: bool = False
+    # Unix time, from formats that list annotations by position instead of chronologically.
+    timestamp: float = 0
 
     def append_note(self, note: str) -> None:
         # Kindle writes a new entry each time a note is saved, so a later one may extend it.
@@ -67,20 +73,26 @@ def attach_notes(annotations: list[Annotation]) -> list[Annotation]:
     return [item for index, item in enumerate(annotations) if index not in attached_indexes]
 
 
-def remove_earlier_versions(annotations: list[Annotation]) -> list[Annotation]:
-    """Return `annotations` without those that a later one at the same position resizes."""
+def split_versions(annotations: list[Annotation]) -> tuple[list[Annotation], list[Annotation]]:
+    """Return the latest annotations, and those that a later one at the same position resizes."""
+    chronological = sorted(annotations, key=lambda annotation: annotation.timestamp)
     successor_indexes = {
         earlier_index: later_index
         for is_note in (False, True)
-        for earlier_index, later_index in find_resized_pairs(annotations, is_note=is_note)
+        for earlier_index, later_index in find_resized_pairs(chronological, is_note=is_note)
     }
     for earlier_index, later_index in sorted(successor_indexes.items()):
-        annotations[later_index].merge_annotation(annotations[earlier_index])
-    return [item for index, item in enumerate(annotations) if index not in successor_indexes]
+        chronological[later_index].merge_annotation(chronological[earlier_index])
+    earlier = {chronological[index] for index in successor_indexes}
+    return (
+        [annotation for annotation in annotations if annotation not in earlier],
+        [annotation for annotation in annotations if annotation in earlier],
+    )
 
 
 def find_resized_pairs(annotations: list[Annotation], *, is_note: bool) -> list[tuple[int, int]]:
-    get_tokens = cache(join_tokens)
+    """Return the list indexes of each earlier and later version of one passage."""
+    get_key, get_tokens = cache(compute_text_key), cache(join_tokens)
     ordered = sort_by_position(annotations, is_note=is_note)
     pairs = []
     for next_offset, (position, index) in enumerate(ordered, start=1):
@@ -88,16 +100,27 @@ def find_resized_pairs(annotations: list[Annotation], *, is_note: bool) -> list[
             if other_position.unit != position.unit or other_position.start > position.end:
                 break
             earlier_index, later_index = sorted((index, other_index))
-            earlier_tokens = get_tokens(annotations[earlier_index].text)
-            if is_resized(earlier_tokens, get_tokens(annotations[later_index].text), position):
+            earlier_text, later_text = (
+                annotations[earlier_index].text,
+                annotations[later_index].text,
+            )
+            if get_key(earlier_text) == get_key(later_text):
+                continue
+            if is_resized(get_tokens(earlier_text), get_tokens(later_text), position):
                 pairs.append((earlier_index, later_index))
     return pairs
 
 
 def is_resized(earlier_tokens: str, later_tokens: str, position: Position) -> bool:
-    if earlier_tokens in later_tokens:
-        return earlier_tokens != later_tokens
-    if position.unit == "page":
-        # A page is long enough to hold the same word in two unrelated highlights.
-        return earlier_tokens.startswith(later_tokens) or earlier_tokens.endswith(later_tokens)
-    return later_tokens in earlier_tokens
+    # A selection of several words can start or end inside a word, but "rule 1" is not "rule 10".
+    is_phrase = PHRASE_PATTERN.fullmatch(earlier_tokens)
+    if (earlier_tokens.strip() if is_phrase else earlier_tokens) in later_tokens:
+        return True
+    if earlier_tokens.startswith(later_tokens) or earlier_tokens.endswith(later_tokens):
+        return True
+    # A page is long enough to hold the same words in two unrelated highlights.
+    return (
+        position.unit == "location"
+        and later_tokens in earlier_tokens
+        and len(later_tokens) >= len(earlier_tokens) * MIN_RESIZED_FRACTION
+    )

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from dawnleaf.exports.records import BookRecord, TipRecord
 from dawnleaf.imports.comparison import BookIndex, are_authors_compatible, compute_text_key
 from dawnleaf.imports.parsed_file import FileFormat, ParsedFile, SkippedEntries, SkipReason
-from dawnleaf.imports.parsers.annotations import Annotation, attach_notes, remove_earlier_versions
+from dawnleaf.imports.parsers.annotations import Annotation, attach_notes, split_versions
 from dawnleaf.imports.parsers.authors import format_authors
 from dawnleaf.imports.parsers.text import clean_line, shorten_text
 from dawnleaf.library.schemas import (
@@ -22,7 +22,8 @@ from dawnleaf.library.schemas import (
 PLACEHOLDER_PATTERN = re.compile(r"<(?![!-~]+>)[^<>=/]{8,300}>")
 # The highlight that crosses the limit is cut short, and the placeholder follows it.
 TRAILING_PLACEHOLDER_PATTERN = re.compile(
-    r"<[^<>]{0,150}(?:l[ií]mie?t|grenze|maxim|上限|лимит|предел)[^<>]{0,150}>$", re.IGNORECASE
+    r"[<\uff1c][^<>]{0,150}(?:l[ií]mie?t|grenze|maxim|上限|лимит|предел)[^<>]{0,150}[>\uff1e]$",
+    re.IGNORECASE,
 )
 
 
@@ -71,9 +72,14 @@ class ParsedFileBuilder:
             self.skipped.add_entry(SkipReason.MISSING_TITLE, annotation.text)
 
     def build_file(self) -> ParsedFile:
-        for book in self.books:
-            book.record.tips = self._build_tips(book.record.title, attach_notes(book.annotations))
-        return ParsedFile(self._file_format, [book.record for book in self.books], self.skipped)
+        earlier_versions = {}
+        for index, book in enumerate(self.books):
+            latest, earlier = split_versions(attach_notes(book.annotations))
+            self.skipped.add_entry(SkipReason.EARLIER_VERSION, book.record.title, len(earlier))
+            book.record.tips = self._build_tips(book.record.title, latest)
+            earlier_versions[index] = earlier
+        records = [book.record for book in self.books]
+        return ParsedFile(self._file_format, records, self.skipped, earlier_versions)
 
     def _resolve_book(self, title: str, author: str | None) -> AnnotatedBook | None:
         if not title:
@@ -89,11 +95,9 @@ class ParsedFileBuilder:
         return book
 
     def _build_tips(self, title: str, annotations: list[Annotation]) -> list[TipRecord]:
-        latest = remove_earlier_versions(annotations)
-        distinct = remove_duplicates(latest)
+        distinct = remove_duplicates(annotations)
         long_note_count = sum(len(annotation.note) > MAX_NOTE_LENGTH for annotation in distinct)
-        self.skipped.add_entry(SkipReason.EARLIER_VERSION, title, len(annotations) - len(latest))
-        self.skipped.add_entry(SkipReason.DUPLICATE, title, len(latest) - len(distinct))
+        self.skipped.add_entry(SkipReason.DUPLICATE, title, len(annotations) - len(distinct))
         self.skipped.add_entry(SkipReason.NOTE_TRUNCATED, title, long_note_count)
         return [build_tip(annotation) for annotation in distinct]
 
@@ -101,7 +105,9 @@ class ParsedFileBuilder:
 def remove_limit_placeholder(text: str) -> str:
     if PLACEHOLDER_PATTERN.fullmatch(text):
         return ""
-    return TRAILING_PLACEHOLDER_PATTERN.sub("", text).rstrip() if text.endswith(">") else text
+    if text.endswith((">", "\uff1e")):
+        return TRAILING_PLACEHOLDER_PATTERN.sub("", text).rstrip()
+    return text
 
 
 def remove_duplicates(annotations: list[Annotation]) -> list[Annotation]:

@@ -61,6 +61,10 @@ class Row:
     def get_boolean(self, column: str) -> bool:
         return TRUE_PATTERN.fullmatch(self.get_cell(column).strip()) is not None
 
+    def is_header(self) -> bool:
+        labels = enumerate(map(normalize_label, self.cells))
+        return all(self.header.column_indexes.get(label) == index for index, label in labels)
+
     def has_extra_cells(self) -> bool:
         """Return whether an unquoted delimiter has split one of the row's values."""
         return any(cell.strip() for cell in self.cells[self.header.cell_count :])
@@ -84,6 +88,8 @@ def find_header(text: str) -> Header | None:
 def list_header_candidates(text: str, delimiter: str) -> Iterator[Header]:
     reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
     for cells in islice(reader, HEADER_SEARCH_ROW_COUNT):
+        if len(cells) == 1 and reader.line_num > 1:
+            continue
         indexes = {normalize_label(cell): index for index, cell in reversed(list(enumerate(cells)))}
         alias_indexes = {
             column: indexes[alias]
@@ -95,7 +101,7 @@ def list_header_candidates(text: str, delimiter: str) -> Iterator[Header]:
 
 
 def read_rows(text: str, header: Header) -> list[Row]:
-    """Return the non-empty rows below `header`."""
+    """Return the non-empty rows below `header`. `text` may be several files joined together."""
     lines = islice(io.StringIO(text, newline=""), header.last_line_number, None)
     # Without `strict`, an unclosed quotation mark silently merges all later rows into one cell.
     reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
@@ -109,4 +115,4 @@ def read_rows(text: str, header: Header) -> list[Row]:
             line_number = header.last_line_number + reader.line_num + 1
     except csv.Error as error:
         raise MalformedFileError(line_number, f"unbalanced quotation mark ({error})") from error
-    return rows
+    return [row for row in rows if not row.is_header()]

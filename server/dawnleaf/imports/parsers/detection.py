@@ -2,13 +2,13 @@
 
 import re
 
-from charset_normalizer import CharsetMatch, from_bytes
+import chardet
 
 from dawnleaf.error_codes import ErrorCode
 from dawnleaf.errors import UnprocessableError
 from dawnleaf.exports.records import DOCUMENT_FORMAT
 from dawnleaf.imports.errors import UnsupportedFormatError
-from dawnleaf.imports.limits import check_file_size
+from dawnleaf.imports.limits import MAX_FILE_BYTES, check_file_size
 from dawnleaf.imports.parsed_file import ParsedFile
 from dawnleaf.imports.parsers.csv_dates import DateOrder, infer_date_order
 from dawnleaf.imports.parsers.csv_table import Header, find_header, read_rows
@@ -20,9 +20,8 @@ from dawnleaf.imports.parsers.kindle_clippings import is_kindle_clippings, parse
 from dawnleaf.imports.parsers.kindle_notebook import is_kindle_notebook, parse_kindle_notebook
 from dawnleaf.imports.parsers.koreader import parse_koreader
 
-# Unicode, and the code pages in which Excel saves the supported languages.
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1251", "cp932", "gb18030"]
-MAX_PLAUSIBLE_CHAOS = 0.1
+# Unicode, and Excel's code pages. With cp1251, short French and Italian files read as Cyrillic.
+ENCODINGS = ("utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252", "cp932", "gb18030")
 
 
 def parse_file(content: bytes, date_order: DateOrder | None = None) -> ParsedFile:
@@ -36,16 +35,10 @@ def parse_file(content: bytes, date_order: DateOrder | None = None) -> ParsedFil
 
 
 def decode_text(content: bytes) -> str:
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=float("inf"))
-    if not matches:
+    detection = chardet.detect(content, include_encodings=ENCODINGS, max_bytes=MAX_FILE_BYTES)
+    if detection["encoding"] is None:
         raise UnsupportedFormatError
-    return str(max(matches, key=get_encoding_priority))
-
-
-def get_encoding_priority(match: CharsetMatch) -> tuple[bool, bool]:
-    # The library's statistical ranking alone misreads about 1% of short Western files.
-    encodings = match.could_be_from_charset
-    return "utf_8" in encodings, "cp1252" in encodings and match.chaos < MAX_PLAUSIBLE_CHAOS
+    return content.decode(detection["encoding"], errors="replace")
 
 
 def parse_text(text: str, date_order: DateOrder | None) -> ParsedFile:

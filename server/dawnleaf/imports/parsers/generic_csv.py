@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from datetime import UTC, datetime
 
 from dawnleaf.imports.comparison import fold_text
 from dawnleaf.imports.parsed_file import FileFormat, ParsedFile, SkipReason
@@ -37,7 +38,7 @@ def parse_generic_csv(header: Header, rows: Sequence[Row], date_order: DateOrder
     formats = (FORMATS_BY_COLUMN.get(column) for column in header.column_indexes)
     builder = ParsedFileBuilder(next(filter(None, formats), FileFormat.CUSTOM_CSV))
     for row in rows:
-        title, author = row.get_cell("title"), row.get_cell("author")
+        title, author = row.get_cell("title"), read_authors(row)
         status_label = normalize_label(row.get_cell("status"))
         annotation = read_annotation(row)
         if row.has_extra_cells():
@@ -61,7 +62,7 @@ def parse_generic_csv(header: Header, rows: Sequence[Row], date_order: DateOrder
 
 def add_book(builder: ParsedFileBuilder, row: Row, date_order: DateOrder) -> None:
     """Add the row's book. Of repeated rows, the first dates and the status "reading" are kept."""
-    book = builder.get_or_add_book(row.get_cell("title"), row.get_cell("author"))
+    book = builder.get_or_add_book(row.get_cell("title"), read_authors(row))
     if book is None:
         return
     if STATUSES.get(normalize_label(row.get_cell("status"))) is BookStatus.READING:
@@ -75,6 +76,12 @@ def add_book(builder: ParsedFileBuilder, row: Row, date_order: DateOrder) -> Non
         book.record.finished_on = read_date_cell(row, "finished_on", date_order, builder.skipped)
 
 
+def read_authors(row: Row) -> str:
+    authors = row.get_cell("author")
+    # StoryGraph's commas separate co-authors, never a surname from a given name.
+    return authors.replace(",", ";") if "readstatus" in row.header.column_indexes else authors
+
+
 def read_annotation(row: Row) -> Annotation:
     tags = {normalize_label(tag) for tag in re.split("[,;]", row.get_cell("tags"))}
     location = read_location(row)
@@ -85,7 +92,16 @@ def read_annotation(row: Row) -> Annotation:
         position=location.position,
         is_favorite="favorite" in tags or row.get_boolean("is_favorite"),
         is_hidden="discard" in tags or row.get_boolean("is_hidden"),
+        timestamp=read_highlight_timestamp(row),
     )
+
+
+def read_highlight_timestamp(row: Row) -> float:
+    try:
+        highlighted_at = datetime.fromisoformat(row.get_cell("highlightedat"))
+    except ValueError:
+        return 0
+    return highlighted_at.replace(tzinfo=highlighted_at.tzinfo or UTC).timestamp()
 
 
 def read_location(row: Row) -> LabeledPosition:

@@ -14,6 +14,8 @@ from dawnleaf.imports.parsers.text import clean_text
 ENTRY_SEPARATOR = "=========="
 SEPARATOR_LINE_PATTERN = re.compile(r"(?<![^\r\n])[ \ufeff]*={10,}[ \t]*(?![^\r\n])")
 METADATA_LINE_PATTERN = re.compile(r"[\r\n] *([-\u2010-\u2015][^\r\n]{1,400})(?![^\r\n])")
+# The line break before a title line and a metadata line with a time of day.
+ENTRY_START_PATTERN = re.compile(r"\n(?=.{1,400}\n[-\u2010-\u2015] .{1,150}\|[^|\n]{1,80}\d:\d\d)")
 SINGLE_RANGE_PATTERN = re.compile(rf"\D*{NUMBER_RANGE}\D*")
 SIGNATURE_SEARCH_LENGTH = 65_536
 PARENTHESIS_DEPTHS = {")": 1, "(": -1}
@@ -30,10 +32,20 @@ def is_kindle_clippings(text: str) -> bool:
 def parse_kindle_clippings(text: str) -> ParsedFile:
     # Counted before splitting, so that an oversized file is refused without allocating its entries.
     check_entry_count(text.count(ENTRY_SEPARATOR))
+    blocks = filter(None, map(clean_text, SEPARATOR_LINE_PATTERN.split(text)))
+    entries = [entry for block in blocks for entry in split_block(block)]
+    check_entry_count(len(entries))
     builder = ParsedFileBuilder(FileFormat.KINDLE_CLIPPINGS)
-    for entry in filter(None, map(clean_text, SEPARATOR_LINE_PATTERN.split(text))):
+    for entry in entries:
         add_entry(builder, entry)
     return builder.build_file()
+
+
+def split_block(block: str) -> list[str]:
+    """Return the entries between two separator lines: several, if a separator is damaged."""
+    *fragments, last_entry = ENTRY_START_PATTERN.split(block)
+    # A single line above a title is a marker that another app has left, and not an entry.
+    return [*(fragment.rstrip("=") for fragment in fragments if "\n" in fragment), last_entry]
 
 
 def add_entry(builder: ParsedFileBuilder, entry: str) -> None:

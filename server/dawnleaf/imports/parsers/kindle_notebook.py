@@ -19,6 +19,8 @@ BLOCK_TAGS = {"div", "h1", "h2", "h3", "body"}
 # A location is 150 bytes of the book's markup, of which the text is only a part.
 TEXT_BYTES_PER_LOCATION = 75
 MAX_HEADING_LENGTH = 1000
+# An unescaped clipping-limit placeholder parses as a tag whose attributes have no values.
+MIN_PLACEHOLDER_ATTRIBUTE_COUNT = 4
 
 
 @dataclass
@@ -42,6 +44,8 @@ class BlockParser(HTMLParser):
             self.is_in_block = True
         elif tag in ("br", "p"):
             self.handle_data("\n")
+        elif len(attrs) >= MIN_PLACEHOLDER_ATTRIBUTE_COUNT and not any(dict(attrs).values()):
+            self.handle_data(self.get_starttag_text() or "")
 
     def handle_endtag(self, tag: str) -> None:
         if tag in BLOCK_TAGS:

@@ -22,6 +22,7 @@ class KoreaderEntry(BaseModel):
     note: OptionalText = ""
     page: OptionalText = ""
     chapter: OptionalText = ""
+    time: float | None = None
 
 
 class KoreaderDocument(BaseModel):
@@ -61,6 +62,7 @@ def add_entry(builder: ParsedFileBuilder, document: KoreaderDocument, raw_entry:
         note=clean_text(entry.note),
         location_label=join_labels(page.label, clean_line(entry.chapter)),
         position=page.position,
+        timestamp=entry.time or 0,
     )
     # KOReader separates co-authors with line breaks.
     builder.add_annotation(document.title, document.author.replace("\n", ";"), annotation)

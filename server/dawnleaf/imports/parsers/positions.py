@@ -15,6 +15,7 @@ PAGE_PATTERNS = (
     re.compile(rf"ページ ?{PAGE_RANGE}"),
 )
 LOCATION_PATTERN = re.compile(NUMBER_RANGE)
+LABEL_PATTERN = re.compile(r"Page \S+(?: · Location \S+)?|Location \S+")
 
 
 class Position(NamedTuple):
@@ -46,6 +47,12 @@ def parse_source_location(folded_text: str) -> LabeledPosition:
         label=join_labels(*(label for label, _ in ranges)),
         position=ranges[-1].position if ranges else None,
     )
+
+
+def parse_position_label(label: str) -> Position | None:
+    """Read back a label of `parse_source_location`, ignoring a chapter name after it."""
+    match = LABEL_PATTERN.match(label)
+    return parse_source_location(match[0].lower()).position if match else None
 
 
 def parse_range(unit: Literal["location", "page"], match: re.Match[str]) -> LabeledPosition:
