@@ -13,8 +13,7 @@ from dawnleaf.ai.daily_insights import find_blocking_status
 from dawnleaf.ai.generation_log import release_generation, reserve_generation
 from dawnleaf.ai.models import GenerationKind, GenerationStatus, Insight
 from dawnleaf.ai.provider_input import ProviderInput, build_provider_input
-from dawnleaf.daily_selections.queries import list_tip_statistics
-from dawnleaf.daily_selections.weighting import compute_base_weight, sample_tips
+from dawnleaf.daily_selections.sampling import sample_insight_tip_ids
 from dawnleaf.library.models import Tip
 from dawnleaf.users.models import User
 
@@ -77,14 +76,13 @@ def _list_pending_insights(
 def _sample_source_tips(
     session: Session, *, user_id: UUID, local_date: date, random: Random
 ) -> list[SourceTip]:
-    sampled_tips = sample_tips(
-        list_tip_statistics(session, user_id),
-        compute_weight=compute_base_weight,
+    tip_ids = sample_insight_tip_ids(
+        session,
+        user_id=user_id,
         local_date=local_date,
         tip_count=MAX_SOURCE_TIP_COUNT,
         random=random,
     )
-    tip_ids = [tip.id for tip in sampled_tips]
     rows = session.execute(
         select(Tip.id, Tip.text).where(Tip.user_id == user_id, Tip.id.in_(tip_ids))
     )

@@ -1,15 +1,14 @@
 from datetime import date
 from functools import partial
-from typing import Annotated
 
 from anyio import CapacityLimiter, to_thread
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from dawnleaf.ai.candidates import run_candidate_generation
 from dawnleaf.ai.daily_insights import list_ready_insights
 from dawnleaf.ai.generation_log import read_generation_log
 from dawnleaf.ai.schemas import CandidatesCreate, CandidatesRead, GenerationLogRead, InsightRead
-from dawnleaf.dependencies import AppServices, CurrentUserId
+from dawnleaf.dependencies import AppServices, CurrentUserId, FirstDate, LastDate
 from dawnleaf.errors import describe_errors
 from dawnleaf.timezones import get_local_date
 from dawnleaf.users.queries import get_user
@@ -44,10 +43,10 @@ def get_generation_log(user_id: CurrentUserId, services: AppServices) -> Generat
 
 @router.get("/insights")
 def list_insights(
-    first_date: Annotated[date, Query(alias="from")],
-    last_date: Annotated[date, Query(alias="to")],
     user_id: CurrentUserId,
     services: AppServices,
+    first_date: FirstDate = date.min,
+    last_date: LastDate = date.max,
 ) -> list[InsightRead]:
     """Return the ready insights of an inclusive date range, on any plan."""
     with services.session_factory.begin() as session:
