@@ -30,15 +30,19 @@ def is_kindle_clippings(text: str) -> bool:
 
 
 def parse_kindle_clippings(text: str) -> ParsedFile:
+    builder = ParsedFileBuilder(FileFormat.KINDLE_CLIPPINGS)
+    for entry in split_entries(text):
+        add_entry(builder, entry)
+    return builder.build_file()
+
+
+def split_entries(text: str) -> list[str]:
     # Counted before splitting, so that an oversized file is refused without allocating its entries.
     check_entry_count(text.count(ENTRY_SEPARATOR))
     blocks = filter(None, map(clean_text, SEPARATOR_LINE_PATTERN.split(text)))
     entries = [entry for block in blocks for entry in split_block(block)]
     check_entry_count(len(entries))
-    builder = ParsedFileBuilder(FileFormat.KINDLE_CLIPPINGS)
-    for entry in entries:
-        add_entry(builder, entry)
-    return builder.build_file()
+    return entries
 
 
 def split_block(block: str) -> list[str]:
