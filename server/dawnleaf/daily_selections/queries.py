@@ -6,7 +6,6 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, load_only
 
 from dawnleaf.daily_selections.models import DailySelection
-from dawnleaf.daily_selections.weighting import TipStatistics
 from dawnleaf.library.models import IS_ACTIVE_TIP, Book, Tip
 
 
@@ -26,19 +25,6 @@ def list_selections(
         .where(DailySelection.date.between(first_date, last_date))
         .order_by(DailySelection.date)
     ).all()
-
-
-def list_tip_statistics(session: Session, user_id: UUID) -> list[TipStatistics]:
-    """Return the user's active tips, in a stable order so that a seeded draw is reproducible."""
-    rows = session.execute(
-        select(
-            Tip.id, Tip.source, Tip.is_favorite, Tip.last_shown_on, Tip.shown_count, Tip.created_at
-        )
-        .join(Book)
-        .where(Tip.user_id == user_id, IS_ACTIVE_TIP)
-        .order_by(Tip.sync_version)
-    )
-    return [TipStatistics(*row) for row in rows.all()]
 
 
 def filter_active_tip_ids(session: Session, *, user_id: UUID, tip_ids: Sequence[UUID]) -> set[UUID]:

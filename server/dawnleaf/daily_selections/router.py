@@ -1,14 +1,14 @@
 from datetime import date
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path
 from fastapi.concurrency import run_in_threadpool
 
 from dawnleaf.daily_selections.queries import list_selections
 from dawnleaf.daily_selections.schemas import DailySelectionRead, DailySelectionUpsert, TodayRead
 from dawnleaf.daily_selections.service import upsert_selection
 from dawnleaf.daily_selections.today import load_today
-from dawnleaf.dependencies import AppServices, CurrentUserId
+from dawnleaf.dependencies import AppServices, CurrentUserId, FirstDate, LastDate
 from dawnleaf.users.queries import get_user, lock_user
 
 router = APIRouter(tags=["daily selections"])
@@ -24,8 +24,8 @@ async def get_today(user_id: CurrentUserId, services: AppServices) -> TodayRead:
 def list_daily_selections(
     user_id: CurrentUserId,
     services: AppServices,
-    first_date: Annotated[date, Query(alias="from")] = date.min,
-    last_date: Annotated[date, Query(alias="to")] = date.max,
+    first_date: FirstDate = date.min,
+    last_date: LastDate = date.max,
 ) -> list[DailySelectionRead]:
     """List the selections in an inclusive range, oldest first. Streaks need the default: all."""
     with services.session_factory.begin() as session:

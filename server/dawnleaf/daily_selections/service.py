@@ -6,11 +6,12 @@ from itertools import cycle, islice
 from random import Random
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from dawnleaf.daily_selections import queries
 from dawnleaf.daily_selections.models import SELECTION_SIZE, DailySelection
-from dawnleaf.daily_selections.weighting import rank_tips
+from dawnleaf.daily_selections.sampling import sample_selection_tip_ids
 from dawnleaf.error_codes import FieldErrorCode
 from dawnleaf.errors import FieldError, InvalidFieldsError
 from dawnleaf.sync.versions import reserve_sync_version
@@ -18,7 +19,7 @@ from dawnleaf.timezones import get_local_date
 from dawnleaf.users.models import User
 
 UPCOMING_DAY_COUNT = 7
-RANKED_TIP_COUNT = SELECTION_SIZE * (1 + UPCOMING_DAY_COUNT)
+SAMPLE_SIZE = SELECTION_SIZE * (1 + UPCOMING_DAY_COUNT)
 
 
 def get_or_create_selection(
@@ -29,20 +30,22 @@ def get_or_create_selection(
     active_ids = queries.filter_active_tip_ids(
         session, user_id=locked_user.id, tip_ids=selection.tip_ids + selection.upcoming_tip_ids
     )
-    if len(active_ids) == RANKED_TIP_COUNT:
+    if len(active_ids) == SAMPLE_SIZE:
         return selection
 
     kept_ids = [tip_id for tip_id in selection.tip_ids if tip_id in active_ids]
-    ranked_tips = rank_tips(
-        queries.list_tip_statistics(session, locked_user.id),
+    sampled_ids = sample_selection_tip_ids(
+        session,
+        user_id=locked_user.id,
         local_date=local_date,
-        tip_count=RANKED_TIP_COUNT,
+        tip_count=SAMPLE_SIZE,
         random=random,
     )
-    ordered_ids = kept_ids + [tip.id for tip in ranked_tips if tip.id not in kept_ids]
+    ordered_ids = kept_ids + [tip_id for tip_id in sampled_ids if tip_id not in kept_ids]
     selection.tip_ids = ordered_ids[:SELECTION_SIZE]
     # Cycling spaces a small library's repeats as far apart as possible.
-    selection.upcoming_tip_ids = list(islice(cycle(ordered_ids), SELECTION_SIZE, RANKED_TIP_COUNT))
+    selection.upcoming_tip_ids = list(islice(cycle(ordered_ids), SELECTION_SIZE, SAMPLE_SIZE))
+    _clear_earlier_upcoming_ids(session, locked_user.id, local_date)
     return selection
 
 
@@ -86,6 +89,16 @@ def _get_or_add_row(
         session.add(selection)
         session.flush()
     return selection
+
+
+def _clear_earlier_upcoming_ids(session: Session, user_id: UUID, local_date: date) -> None:
+    """Free the largest column of rows that are kept forever. `GET /today` can draw it again."""
+    session.execute(
+        update(DailySelection)
+        .where(DailySelection.user_id == user_id, DailySelection.date < local_date)
+        .where(DailySelection.upcoming_tip_ids != [])
+        .values(upcoming_tip_ids=[], checked_sync_version=None)
+    )
 
 
 def _check_selection_date(local_date: date, *, current_date: date) -> None:

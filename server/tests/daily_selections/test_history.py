@@ -109,6 +109,14 @@ def test_list_returns_an_inclusive_range_in_date_order(client):
     assert [selection["date"] for selection in selections] == ["2027-01-06", "2027-01-07"]
 
 
+def test_empty_range_bounds_list_every_selection(client):
+    put_selection(client, [])
+
+    selections = client.get("/daily-selections?from=&to=").json()
+
+    assert [selection["date"] for selection in selections] == [str(TODAY)]
+
+
 def test_completed_days_keep_their_dates_after_a_timezone_change(client):
     client.patch("/me", json={"timezone": "Asia/Tokyo"})
     put_selection(client, [], date="2025-05-01", completed_at="2025-05-01T06:00:00+09:00")
