@@ -16,7 +16,7 @@ from dev.fake_ai_client import FakeAiClient
 from dev.fake_mailer import FakeMailer
 from dev.fake_push_gateway import FakePushGateway
 from dev.fake_receipt_verifier import FakeReceiptVerifier
-from tests.factories import create_user
+from tests.factories import create_token_family, create_user
 from tests.support.fakes import FakeClock, FakeEventPublisher, FakeTaskQueue
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
@@ -103,14 +103,17 @@ def anonymous_client(app):
 
 
 @pytest.fixture
-def create_client(app, settings, clock):
+def create_client(app, settings, session_factory, clock):
     """Return a function that creates a client whose access token is valid at any clock time."""
 
     def create_authenticated_client(user):
-        user_id = user.id
+        with session_factory() as session:
+            family = create_token_family(session, user)
 
         def authorize_request(request):
-            token = encode_access_token(settings, user_id=user_id, now=clock.get_now())
+            token = encode_access_token(
+                settings, user_id=family.user_id, family_id=family.id, now=clock.get_now()
+            )
             request.headers["Authorization"] = f"Bearer {token}"
             return request
 

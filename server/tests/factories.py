@@ -3,6 +3,8 @@
 from datetime import date, timedelta
 from uuid import uuid4
 
+from dawnleaf.auth.models import RefreshTokenFamily
+from dawnleaf.auth.tokens import REFRESH_TOKEN_LIFETIME
 from dawnleaf.library.models import Book, BookStatus, Tip, TipSource
 from dawnleaf.sync.versions import reserve_sync_version, reserve_sync_versions
 from dawnleaf.users.models import Device, DevicePlatform, User
@@ -32,6 +34,11 @@ def create_device(session, user, **columns):
         "registered_at": CREATED_AT,
     }
     return save_row(session, Device(**defaults | columns))
+
+
+def create_token_family(session, user):
+    family = RefreshTokenFamily(user_id=user.id, expires_at=NOW + REFRESH_TOKEN_LIFETIME)
+    return save_row(session, family)
 
 
 def create_book(session, user, **columns):

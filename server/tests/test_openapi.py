@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 import schemathesis
 from hypothesis import HealthCheck, settings
@@ -30,7 +32,9 @@ def pro_user_headers(services, session):
     user = create_user(session, ai_consent_at=NOW)
     create_tips(session, user, tip_count=6)
     grant_subscription(services, user.id)
-    return build_headers(encode_access_token(services.settings, user_id=user.id, now=NOW))
+    return build_headers(
+        encode_access_token(services.settings, user_id=user.id, family_id=uuid4(), now=NOW)
+    )
 
 
 def test_openapi_file_matches_the_routes():

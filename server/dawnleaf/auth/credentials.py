@@ -10,12 +10,12 @@ from dawnleaf.auth.rate_limits import (
     FAILURES_PER_ADDRESS,
     SIGN_IN_FAILURES_PER_EMAIL,
     SubjectsByLimit,
+    check_limits,
     record_attempt,
-    revert_attempt,
 )
 from dawnleaf.auth.schemas import SignInRequest
 from dawnleaf.error_codes import ErrorCode
-from dawnleaf.errors import UnauthorizedError
+from dawnleaf.errors import ApiError, UnauthorizedError
 from dawnleaf.services import Services
 from dawnleaf.users.models import User
 from dawnleaf.users.queries import find_user_by_email, lock_user
@@ -28,12 +28,16 @@ class InvalidCredentialsError(UnauthorizedError):
 
 @contextmanager
 def limit_failures(services: Services, subjects: SubjectsByLimit) -> Iterator[None]:
-    """Count the block as a failed attempt if it raises. Enter it outside any transaction."""
+    """Count an `ApiError` from the block as a failed attempt. Enter it outside any transaction."""
+    settings, now = services.settings, services.clock.get_now()
     with services.session_factory.begin() as session:
-        record_attempt(session, services.settings, subjects=subjects, now=services.clock.get_now())
-    yield
-    with services.session_factory.begin() as session:
-        revert_attempt(session, services.settings, subjects=subjects)
+        check_limits(session, settings, subjects=subjects, now=now)
+    try:
+        yield
+    except ApiError:
+        with services.session_factory.begin() as session:
+            record_attempt(session, settings, subjects=subjects, now=now)
+        raise
 
 
 def authenticate_user(
@@ -48,6 +52,10 @@ def authenticate_user(
         is_valid = verify_password(services.settings, credentials.password, password_hash)
         if user is None or not is_valid:
             raise InvalidCredentialsError
+    # Concurrent failures may have reached a limit meanwhile. Past it, a correct password must get
+    # the same response as an incorrect one.
+    with services.session_factory.begin() as session:
+        check_limits(session, services.settings, subjects=subjects, now=services.clock.get_now())
     return user
 
 

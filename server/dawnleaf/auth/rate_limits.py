@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -34,29 +34,36 @@ RESET_REQUESTS_PER_EMAIL = RateLimit("reset_requests_per_email", 5, timedelta(ho
 SubjectsByLimit = Mapping[RateLimit, str]
 
 
+class RateLimitError(TooManyRequestsError):
+    def __init__(self, limit: RateLimit, retry_delay: timedelta) -> None:
+        delay_seconds = math.ceil(retry_delay.total_seconds())
+        super().__init__(
+            ErrorCode.TOO_MANY_ATTEMPTS,
+            f"{limit.name} reached {limit.max_attempt_count}; retry in {delay_seconds} s",
+            headers={"Retry-After": str(delay_seconds)},
+        )
+
+
+def check_limits(
+    session: Session, settings: Settings, *, subjects: SubjectsByLimit, now: datetime
+) -> None:
+    """Raise `RateLimitError` if a subject has no attempts left."""
+    for limit, subject in subjects.items():
+        counter = session.get(AttemptCounter, _compute_key(settings, limit, subject))
+        if counter is None or counter.expires_at <= now:
+            continue
+        if counter.attempt_count >= limit.max_attempt_count:
+            raise RateLimitError(limit, counter.expires_at - now)
+
+
 def record_attempt(
     session: Session, settings: Settings, *, subjects: SubjectsByLimit, now: datetime
 ) -> None:
-    """Count an attempt before it is checked, so that concurrent attempts cannot pass a limit."""
+    """Count an attempt atomically, or raise `RateLimitError` if a subject has none left."""
     for limit, subject in subjects.items():
         counter = _increment_counter(session, _compute_key(settings, limit, subject), limit, now)
         if counter.attempt_count > limit.max_attempt_count:
-            delay_seconds = math.ceil((counter.expires_at - now).total_seconds())
-            raise TooManyRequestsError(
-                ErrorCode.TOO_MANY_ATTEMPTS,
-                f"{limit.name} exceeded {limit.max_attempt_count}; retry in {delay_seconds} s",
-                headers={"Retry-After": str(delay_seconds)},
-            )
-
-
-def revert_attempt(session: Session, settings: Settings, *, subjects: SubjectsByLimit) -> None:
-    """Remove a successful attempt from limits that count only failures."""
-    for limit, subject in subjects.items():
-        session.execute(
-            update(AttemptCounter)
-            .where(AttemptCounter.key == _compute_key(settings, limit, subject))
-            .values(attempt_count=AttemptCounter.attempt_count - 1)
-        )
+            raise RateLimitError(limit, counter.expires_at - now)
 
 
 def clear_attempts(session: Session, settings: Settings, *, limit: RateLimit, subject: str) -> None:

@@ -14,7 +14,7 @@ from dawnleaf.auth.schemas import (
 )
 from dawnleaf.auth.token_families import issue_tokens, revoke_token_family, rotate_tokens
 from dawnleaf.auth.tokens import decode_refresh_token
-from dawnleaf.dependencies import AppServices, ClientAddress
+from dawnleaf.dependencies import AppServices, BearerCredentials, ClientAddress, decode_bearer_token
 from dawnleaf.error_codes import ErrorCode
 from dawnleaf.errors import BadRequestError, describe_errors
 from dawnleaf.users.devices import delete_device
@@ -53,12 +53,18 @@ def refresh_tokens(body: RefreshRequest, services: AppServices) -> TokenPair:
 
 
 @router.post("/signout", status_code=204)
-def sign_out(body: SignOutRequest, services: AppServices) -> None:
+def sign_out(
+    authorization: BearerCredentials, services: AppServices, body: SignOutRequest | None = None
+) -> None:
+    """Revoke the sign-in that issued `refreshToken` or, without one, the bearer token."""
     settings, now = services.settings, services.clock.get_now()
-    claims = decode_refresh_token(settings, token=body.refresh_token, now=now)
+    if body and body.refresh_token:
+        family_id = decode_refresh_token(settings, token=body.refresh_token, now=now).family_id
+    else:
+        family_id = decode_bearer_token(services, authorization).family_id
     with services.session_factory.begin() as session:
-        user_id = revoke_token_family(session, claims.family_id)
-        if user_id and body.device_id:
+        user_id = revoke_token_family(session, family_id)
+        if user_id and body and body.device_id:
             delete_device(session, user_id=user_id, device_id=body.device_id)
 
 
@@ -100,6 +106,8 @@ def confirm_password_reset(
         password_hash = hash_password(settings, body.password)
         with services.session_factory.begin() as session:
             user = find_user_by_email(session, body.email, for_update=True)
+            # Concurrent failures may have reached a limit while bcrypt ran.
+            rate_limits.check_limits(session, settings, subjects=subjects, now=now)
             if user and password_resets.consume_reset_code(
                 session, settings, locked_user=user, code=body.code, now=now
             ):

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, AliasChoices, EmailStr, Field
 
 from dawnleaf.schemas import WITHOUT_NUL_PATTERN, Schema, TrimmedText
 from dawnleaf.users.schemas import DeviceId
@@ -31,7 +31,7 @@ class RefreshRequest(Schema):
 
 
 class SignOutRequest(Schema):
-    refresh_token: Token
+    refresh_token: Token | None = None
     device_id: DeviceId | None = None
     """The device to unregister, so that it receives no more pushes."""
 
@@ -43,7 +43,7 @@ class PasswordResetRequest(Schema):
 class PasswordResetConfirmation(Schema):
     email: Email
     code: ResetCode
-    password: NewPassword
+    password: NewPassword = Field(validation_alias=AliasChoices("password", "newPassword"))
 
 
 class TokenPair(Schema):

@@ -39,6 +39,11 @@ def rotate_tokens(
     return _encode_next_tokens(settings, family, now)
 
 
+def check_not_revoked(session: Session, family_id: UUID) -> None:
+    if session.get(RefreshTokenFamily, family_id) is None:
+        raise InvalidTokenError("the access token's family has been revoked")
+
+
 def revoke_token_family(session: Session, family_id: UUID) -> UUID | None:
     """Return the id of the family's user, or None if the family was already revoked."""
     return session.scalar(
@@ -55,6 +60,8 @@ def revoke_all_token_families(session: Session, user_id: UUID) -> None:
 def _encode_next_tokens(settings: Settings, family: RefreshTokenFamily, now: datetime) -> TokenPair:
     claims = RefreshClaims(family.id, generation=family.last_used_generation + 1)
     return TokenPair(
-        access_token=encode_access_token(settings, user_id=family.user_id, now=now),
+        access_token=encode_access_token(
+            settings, user_id=family.user_id, family_id=family.id, now=now
+        ),
         refresh_token=encode_refresh_token(settings, claims=claims, now=now),
     )

@@ -28,6 +28,7 @@ class InvalidTokenError(UnauthorizedError):
 @dataclass(frozen=True)
 class AccessClaims:
     user_id: UUID
+    family_id: UUID
     expires_at: datetime
 
 
@@ -37,14 +38,25 @@ class RefreshClaims:
     generation: int
 
 
-def encode_access_token(settings: Settings, *, user_id: UUID, now: datetime) -> str:
-    payload = {"aud": ACCESS_AUDIENCE, "sub": str(user_id), "exp": now + ACCESS_TOKEN_LIFETIME}
+def encode_access_token(
+    settings: Settings, *, user_id: UUID, family_id: UUID, now: datetime
+) -> str:
+    payload = {
+        "aud": ACCESS_AUDIENCE,
+        "sub": str(user_id),
+        "family": str(family_id),
+        "exp": now + ACCESS_TOKEN_LIFETIME,
+    }
     return jwt.encode(payload, _load_key(settings.secret_key), ALGORITHM)
 
 
 def decode_access_token(settings: Settings, *, token: str, now: datetime) -> AccessClaims:
     payload = _decode_token(settings, token=token, audience=ACCESS_AUDIENCE, now=now)
-    return AccessClaims(UUID(payload["sub"]), datetime.fromtimestamp(payload["exp"], UTC))
+    return AccessClaims(
+        user_id=UUID(payload["sub"]),
+        family_id=UUID(payload["family"]),
+        expires_at=datetime.fromtimestamp(payload["exp"], UTC),
+    )
 
 
 def encode_refresh_token(settings: Settings, *, claims: RefreshClaims, now: datetime) -> str:
@@ -72,7 +84,7 @@ def _decode_token(
             algorithms=[ALGORITHM],
             audience=audience,
             # PyJWT would compare `exp` with the system clock instead of `now`.
-            options={"require": ["exp"], "verify_exp": False},
+            options={"require": ["exp", "family"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError(f"the {audience} token is invalid") from error

@@ -2,10 +2,10 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, AfterValidator, Field
+from pydantic import MISSING, Field
 
 from dawnleaf.library.models import BookStatus, TipSource
-from dawnleaf.schemas import Schema, Timestamp, TrimmedText, convert_empty_to_none
+from dawnleaf.schemas import EMPTY_AS_NONE, NOT_BLANK, Schema, Timestamp, TrimmedText
 
 MAX_TITLE_LENGTH = 200
 MAX_AUTHOR_LENGTH = 200
@@ -13,8 +13,6 @@ MAX_TIP_LENGTH = 280
 MAX_HIGHLIGHT_LENGTH = 10_000
 MAX_NOTE_LENGTH = 10_000
 MAX_SOURCE_LOCATION_LENGTH = 200
-
-EMPTY_AS_NONE = AfterValidator(convert_empty_to_none)
 
 BookTitle = Annotated[TrimmedText, Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
 BookAuthor = Annotated[TrimmedText, Field(max_length=MAX_AUTHOR_LENGTH), EMPTY_AS_NONE]
@@ -25,7 +23,7 @@ SourceLocation = Annotated[TrimmedText, Field(max_length=MAX_SOURCE_LOCATION_LEN
 
 
 class BookUpsert(Schema):
-    title: BookTitle
+    title: Annotated[BookTitle, NOT_BLANK]
     author: BookAuthor | None = None
     status: BookStatus = BookStatus.READING
     started_on: date | None = None
@@ -36,7 +34,7 @@ class BookUpsert(Schema):
 
 
 class BookPatch(Schema):
-    title: BookTitle | MISSING = MISSING
+    title: Annotated[BookTitle, NOT_BLANK] | MISSING = MISSING
     author: BookAuthor | MISSING | None = MISSING
     status: BookStatus | MISSING = MISSING
     started_on: date | MISSING | None = MISSING
@@ -59,7 +57,7 @@ class BookRead(Schema):
 
 class TipUpsert(Schema):
     book_id: UUID
-    text: TipText
+    text: Annotated[TipText, NOT_BLANK]
     source: TipSource = TipSource.USER
     highlight_text: HighlightText | None = None
     note: TipNote | None = None
@@ -72,7 +70,7 @@ class TipUpsert(Schema):
 
 class TipPatch(Schema):
     book_id: UUID | MISSING = MISSING
-    text: TipText | MISSING = MISSING
+    text: Annotated[TipText, NOT_BLANK] | MISSING = MISSING
     highlight_text: HighlightText | MISSING | None = MISSING
     note: TipNote | MISSING | None = MISSING
     source_location: SourceLocation | MISSING | None = MISSING

@@ -7,6 +7,9 @@ from sqlalchemy.orm import Session
 from dawnleaf.users.models import Device, User
 from dawnleaf.users.schemas import DeviceUpsert
 
+# Each reinstall registers a new device id and never removes the previous one.
+MAX_DEVICES_PER_USER = 10
+
 
 def upsert_device(
     session: Session, *, locked_user: User, fields: DeviceUpsert, now: datetime
@@ -15,10 +18,16 @@ def upsert_device(
         _release_push_token(session, fields.push_token)
     columns = fields.model_dump(by_alias=False, exclude={"timezone"})
     session.merge(Device(user_id=locked_user.id, registered_at=now, **columns))
+    _delete_oldest_devices(session, locked_user.id)
 
 
 def delete_device(session: Session, *, user_id: UUID, device_id: str) -> None:
     session.execute(delete(Device).where(Device.user_id == user_id, Device.device_id == device_id))
+
+
+def _delete_oldest_devices(session: Session, user_id: UUID) -> None:
+    devices = select(Device).filter_by(user_id=user_id).order_by(Device.registered_at.desc())
+    session.delete_all(session.scalars(devices.offset(MAX_DEVICES_PER_USER)))
 
 
 def _release_push_token(session: Session, push_token: str) -> None:

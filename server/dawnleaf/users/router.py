@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
-from dawnleaf.dependencies import AppServices, CurrentUserId
+from dawnleaf.auth.token_families import check_not_revoked
+from dawnleaf.dependencies import AppServices, CurrentClaims, CurrentUserId
 from dawnleaf.users import devices, service
 from dawnleaf.users.queries import get_user, lock_user
 from dawnleaf.users.schemas import DeviceUpsert, UserPatch, UserRead
@@ -25,18 +26,20 @@ def patch_profile(body: UserPatch, user_id: CurrentUserId, services: AppServices
 
 
 @router.put("/me/device", status_code=204)
-def upsert_device(body: DeviceUpsert, user_id: CurrentUserId, services: AppServices) -> None:
+def upsert_device(body: DeviceUpsert, claims: CurrentClaims, services: AppServices) -> None:
     """Register the device and make its timezone the user's."""
     now = services.clock.get_now()
     with services.session_factory.begin() as session:
-        user = lock_user(session, user_id)
+        user = lock_user(session, claims.user_id)
+        # A registration outlives the access token, so a signed-out device would keep its pushes.
+        check_not_revoked(session, claims.family_id)
         is_timezone_changed = user.timezone != body.timezone
         service.patch_user(
             session, locked_user=user, patch=UserPatch(timezone=body.timezone), now=now
         )
         devices.upsert_device(session, locked_user=user, fields=body, now=now)
     if is_timezone_changed:
-        services.event_publisher.publish_change(user_id)
+        services.event_publisher.publish_change(user.id)
 
 
 @router.delete("/account", status_code=204)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING, AfterValidator, Field
 
-from dawnleaf.schemas import Schema, TrimmedText, convert_empty_to_none
+from dawnleaf.schemas import EMPTY_AS_NONE, NOT_BLANK, Schema, Timestamp, TrimmedText
 from dawnleaf.timezones import TIMEZONE_NAMES
 from dawnleaf.users.models import DevicePlatform, PushEnvironment
 
@@ -15,9 +15,9 @@ def check_timezone_name(timezone_name: str) -> str:
     return timezone_name
 
 
-UserName = Annotated[TrimmedText, Field(min_length=1, max_length=100)]
-Occupation = Annotated[TrimmedText, Field(max_length=100), AfterValidator(convert_empty_to_none)]
-Interest = Annotated[TrimmedText, Field(min_length=1, max_length=40)]
+UserName = Annotated[TrimmedText, Field(min_length=1, max_length=100), NOT_BLANK]
+Occupation = Annotated[TrimmedText, Field(max_length=100), EMPTY_AS_NONE]
+Interest = Annotated[TrimmedText, Field(min_length=1, max_length=40), NOT_BLANK]
 Interests = Annotated[list[Interest], Field(max_length=10)]
 ReminderTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 TimezoneName = Annotated[
@@ -51,7 +51,9 @@ class UserPatch(Schema):
     interests: Interests | MISSING = MISSING
     timezone: TimezoneName | MISSING = MISSING
     reminder_time: ReminderTime | MISSING = MISSING
+    ai_consent_at: Timestamp | MISSING | None = MISSING
     has_ai_consent: bool | MISSING = MISSING
+    """Sets an empty `aiConsentAt` to the server's time if true, and clears it if false."""
 
 
 class DeviceUpsert(Schema):

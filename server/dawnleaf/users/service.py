@@ -26,17 +26,18 @@ def register_user(session: Session, *, email: str, password_hash: str, now: date
 
 
 def patch_user(session: Session, *, locked_user: User, patch: UserPatch, now: datetime) -> None:
-    previous_timezone = locked_user.timezone
+    previous_timezone, had_ai_consent = locked_user.timezone, locked_user.has_ai_consent
     locked_user.set_columns(patch.model_dump(by_alias=False, exclude={"has_ai_consent"}))
+    if patch.has_ai_consent is True:
+        locked_user.ai_consent_at = locked_user.ai_consent_at or now
+    elif patch.has_ai_consent is False:
+        locked_user.ai_consent_at = None
     if isinstance(patch.date_of_birth, date):
         _check_age(compute_age(patch.date_of_birth, get_local_date(now, locked_user.timezone)))
+
     if locked_user.timezone != previous_timezone:
         mark_jobs_due(session, user_id=locked_user.id, now=now)
-    if (
-        isinstance(patch.has_ai_consent, bool)
-        and patch.has_ai_consent != locked_user.has_ai_consent
-    ):
-        locked_user.ai_consent_at = now if patch.has_ai_consent else None
+    if locked_user.has_ai_consent != had_ai_consent:
         mark_job_due(session, user_id=locked_user.id, kind=JobKind.INSIGHTS, now=now)
 
 

@@ -5,8 +5,9 @@ from dawnleaf.auth.credentials import InvalidCredentialsError, lock_authenticate
 from dawnleaf.auth.models import PasswordReset
 from dawnleaf.users.models import Device
 from dev.fake_mailer import find_code
-from tests.auth.requests import EMAIL, fail_sign_in, refresh_tokens, sign_in
+from tests.auth.requests import EMAIL, build_headers, fail_sign_in, refresh_tokens, sign_in
 from tests.factories import create_device
+from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error
 
 NEW_PASSWORD = "a new password"
@@ -84,6 +85,20 @@ def test_reset_deletes_only_its_users_devices(anonymous_client, session, user, o
     assert session.scalars(select(Device.user_id)).all() == [other_user.id]
 
 
+def test_access_token_issued_before_a_reset_cannot_register_a_device(
+    anonymous_client, tokens, code
+):
+    confirm_reset(anonymous_client, code)
+
+    response = anonymous_client.put(
+        "/me/device",
+        json={"deviceId": "first", "platform": "ios", "timezone": "UTC", "pushToken": "aa"},
+        headers=build_headers(tokens["accessToken"]),
+    )
+
+    assert response.status_code == 401
+
+
 def test_reset_ends_a_sign_in_lockout(anonymous_client, code):
     fail_sign_in(anonymous_client, attempt_count=11)
 
@@ -125,6 +140,20 @@ def test_code_is_invalid_after_five_incorrect_attempts(
     assert confirm_reset(anonymous_client, code).status_code == expected_status
 
 
+def test_concurrent_incorrect_codes_get_five_attempts(anonymous_client, session, code):
+    run_concurrently(
+        lambda: submit_incorrect_codes(anonymous_client, code, attempt_count=1), call_count=12
+    )
+
+    assert session.scalar(select(PasswordReset.attempt_count)) == 5
+
+
+def test_concurrent_uses_of_a_code_succeed_once(anonymous_client, code):
+    responses = run_concurrently(lambda: confirm_reset(anonymous_client, code), call_count=4)
+
+    assert sorted(response.status_code for response in responses) == [200, 400, 400, 400]
+
+
 def test_new_code_does_not_reset_the_daily_failure_limit(anonymous_client, services, code):
     submit_incorrect_codes(anonymous_client, code, attempt_count=15)
     request_reset(anonymous_client)
@@ -144,3 +173,11 @@ def test_unknown_email_gets_the_error_of_an_incorrect_code(anonymous_client):
     response = confirm_reset(anonymous_client, "123456", email="unknown@example.com")
 
     assert get_error(response) == INVALID_RESET_CODE
+
+
+def test_password_may_be_sent_as_new_password(anonymous_client, code):
+    body = {"email": EMAIL, "code": code, "newPassword": NEW_PASSWORD}
+
+    anonymous_client.post("/auth/password-reset/confirm", json=body)
+
+    assert sign_in(anonymous_client, password=NEW_PASSWORD).status_code == 200

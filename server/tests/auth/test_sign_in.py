@@ -1,6 +1,7 @@
 import pytest
 from fastapi.testclient import TestClient
 
+from dawnleaf.auth.hashing import verify_password
 from dawnleaf.auth.rate_limits import FAILURES_PER_ADDRESS, SIGN_IN_FAILURES_PER_EMAIL
 from tests.auth.requests import EMAIL, build_headers, fail_sign_in, sign_in, sign_up
 from tests.support.concurrency import run_concurrently
@@ -30,6 +31,12 @@ def test_unknown_email_gets_the_same_response_as_an_incorrect_password(anonymous
     response = sign_in(anonymous_client, email="unknown@example.com")
 
     assert (response.status_code, response.json()) == (expected.status_code, expected.json())
+
+
+def test_password_of_128_four_byte_characters_signs_in(anonymous_client):
+    sign_up(anonymous_client, password="🌅" * 128)
+
+    assert sign_in(anonymous_client, password="🌅" * 128).status_code == 200
 
 
 def test_password_bytes_after_the_72nd_are_compared(anonymous_client):
@@ -66,6 +73,25 @@ def test_successful_sign_ins_are_not_limited(anonymous_client, user):
     responses = [sign_in(anonymous_client) for _ in range(MAX_FAILURE_COUNT + 1)]
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_concurrent_successful_sign_ins_are_not_limited(anonymous_client, user):
+    status_codes = run_concurrently(lambda: sign_in(anonymous_client).status_code, call_count=30)
+
+    assert set(status_codes) == {200}
+
+
+def test_correct_password_is_refused_if_the_limit_is_reached_during_its_check(
+    anonymous_client, user, monkeypatch
+):
+    def verify_after_failures(*arguments):
+        monkeypatch.undo()
+        fail_sign_in(anonymous_client, attempt_count=MAX_FAILURE_COUNT)
+        return verify_password(*arguments)
+
+    monkeypatch.setattr("dawnleaf.auth.credentials.verify_password", verify_after_failures)
+
+    assert sign_in(anonymous_client).status_code == 429
 
 
 def test_concurrent_failures_cannot_exceed_the_limit(anonymous_client, user):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from pydantic import SecretStr
 from sqlalchemy import select
@@ -5,18 +7,12 @@ from sqlalchemy import select
 from dawnleaf.auth.models import RefreshTokenFamily
 from dawnleaf.auth.tasks import delete_expired_rows
 from dawnleaf.auth.tokens import REFRESH_TOKEN_LIFETIME, encode_access_token
-from dawnleaf.users.models import Device
 from tests.auth.requests import build_headers, refresh_tokens, sign_in
-from tests.factories import create_device
+from tests.support.concurrency import run_concurrently
 from tests.support.fakes import NOW
 from tests.support.responses import get_error
 
 INVALID_TOKEN = (401, "invalid_token")
-
-
-def sign_out(client, tokens, device_id=None):
-    body = {"refreshToken": tokens["refreshToken"], "deviceId": device_id}
-    client.post("/auth/signout", json=body).raise_for_status()
 
 
 @pytest.mark.parametrize(("elapsed_seconds", "expected_status"), [(899, 200), (900, 401)])
@@ -32,7 +28,7 @@ def test_access_token_expires_after_15_minutes(
 
 def test_token_signed_with_another_key_is_refused(anonymous_client, settings, user):
     other_settings = settings.model_copy(update={"secret_key": SecretStr("k" * 32)})
-    token = encode_access_token(other_settings, user_id=user.id, now=NOW)
+    token = encode_access_token(other_settings, user_id=user.id, family_id=uuid4(), now=NOW)
 
     assert get_error(anonymous_client.get("/me", headers=build_headers(token))) == INVALID_TOKEN
 
@@ -63,6 +59,12 @@ def test_refresh_token_stays_valid_while_its_successor_is_unused(anonymous_clien
     assert refresh_tokens(anonymous_client, tokens).status_code == 200
 
 
+def test_concurrent_refreshes_all_succeed(anonymous_client, tokens):
+    responses = run_concurrently(lambda: refresh_tokens(anonymous_client, tokens), call_count=10)
+
+    assert {response.status_code for response in responses} == {200}
+
+
 def test_refresh_token_is_refused_once_its_successor_is_used(anonymous_client, tokens):
     successor = refresh_tokens(anonymous_client, tokens).json()
 
@@ -75,36 +77,6 @@ def test_refresh_token_expires(anonymous_client, tokens, clock):
     clock.set_now(NOW + REFRESH_TOKEN_LIFETIME)
 
     assert get_error(refresh_tokens(anonymous_client, tokens)) == INVALID_TOKEN
-
-
-def test_sign_out_revokes_the_token_and_its_successor(anonymous_client, tokens):
-    successor = refresh_tokens(anonymous_client, tokens).json()
-
-    sign_out(anonymous_client, tokens)
-
-    assert get_error(refresh_tokens(anonymous_client, tokens)) == INVALID_TOKEN
-    assert get_error(refresh_tokens(anonymous_client, successor)) == INVALID_TOKEN
-
-
-def test_sign_out_keeps_another_device_signed_in(anonymous_client, tokens):
-    other_device_tokens = sign_in(anonymous_client).json()
-
-    sign_out(anonymous_client, tokens)
-
-    assert refresh_tokens(anonymous_client, other_device_tokens).status_code == 200
-
-
-def test_sign_out_deletes_only_the_named_device_of_its_user(
-    anonymous_client, session, user, other_user, tokens
-):
-    create_device(session, user, device_id="first")
-    create_device(session, user, device_id="second")
-    create_device(session, other_user, device_id="first")
-
-    sign_out(anonymous_client, tokens, device_id="first")
-
-    remaining_devices = set(session.execute(select(Device.user_id, Device.device_id)))
-    assert remaining_devices == {(user.id, "second"), (other_user.id, "first")}
 
 
 def test_cleanup_deletes_only_expired_token_families(anonymous_client, session, tokens, clock):

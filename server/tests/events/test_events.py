@@ -36,7 +36,9 @@ def connect_user(events_url, settings):
 
         def open_authenticated_connection(user):
             websocket = exit_stack.enter_context(connect(events_url, proxy=None))
-            token = encode_access_token(settings, user_id=user.id, now=datetime.now(UTC))
+            token = encode_access_token(
+                settings, user_id=user.id, family_id=uuid4(), now=datetime.now(UTC)
+            )
             websocket.send(json.dumps({"accessToken": token}))
             assert receive_event(websocket) == {"type": "ready"}
             return websocket
@@ -87,7 +89,7 @@ def test_invalid_first_message_closes_with_4401(events_url, message):
 
 
 def test_token_expiry_closes_with_4401(anonymous_client, settings, user, clock):
-    token = encode_access_token(settings, user_id=user.id, now=NOW)
+    token = encode_access_token(settings, user_id=user.id, family_id=uuid4(), now=NOW)
     clock.set_now(NOW + ACCESS_TOKEN_LIFETIME - timedelta(seconds=1))
 
     with anonymous_client, anonymous_client.websocket_connect("/events") as websocket:

@@ -62,6 +62,7 @@ def test_patch_with_null_clears_an_optional_field(client, session, user):
     ("field", "value", "expected_code"),
     [
         ("title", " \n", "too_short"),
+        ("title", "\u200b", "too_short"),
         ("title", "x" * 201, "too_long"),
         ("title", None, "invalid"),
         ("author", "x" * 201, "too_long"),

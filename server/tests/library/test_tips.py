@@ -49,6 +49,8 @@ def test_length_limit_counts_code_points_after_trimming(client, book, character)
     ("text", "expected_code"),
     [
         pytest.param(" \t\n", "too_short", id="blank"),
+        pytest.param("\u200b \ufeff\u2060", "too_short", id="zero-width characters"),
+        pytest.param("\u3164\u2800", "too_short", id="blank glyphs"),
         pytest.param("x" * 281, "too_long", id="281 characters"),
         pytest.param("a\x00b", "invalid", id="NUL"),
         pytest.param("a\ud83cb", "invalid", id="lone surrogate"),
@@ -56,6 +58,10 @@ def test_length_limit_counts_code_points_after_trimming(client, book, character)
 )
 def test_invalid_text_is_refused(client, book, text, expected_code):
     assert get_field_errors(put_tip(client, book.id, text=text)) == {"text": expected_code}
+
+
+def test_zero_width_joiner_inside_an_emoji_is_kept(client, book):
+    assert put_tip(client, book.id, text="👩\u200d🚀").json()["text"] == "👩\u200d🚀"
 
 
 def test_missing_text_is_refused(client, book):

@@ -114,3 +114,11 @@ def test_paging_reader_misses_no_change_of_concurrent_writers(client, session):
 
     assert [writer.exception() for writer in writers] == [None] * 5
     assert replica.versions_by_id == get_stored_versions(session)
+
+
+def test_empty_cursor_and_limit_pull_from_the_start(client, session, user):
+    book = create_book(session, user)
+
+    page = client.get("/sync?cursor=&limit=").json()
+
+    assert get_ids(page["books"]) == get_ids([book])

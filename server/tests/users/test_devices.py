@@ -83,3 +83,13 @@ def test_only_a_timezone_change_is_published(client, services, timezone, expecte
 )
 def test_registration_refuses_an_invalid_field(client, field, value):
     assert get_field_errors(put_device(client, **{field: value})) == {field: "invalid"}
+
+
+def test_eleventh_device_replaces_the_least_recently_registered(client, session, clock):
+    device_ids = [f"device-{index}" for index in range(11)]
+
+    for device_id in device_ids:
+        put_device(client, deviceId=device_id)
+        clock.advance_time(minutes=1)
+
+    assert set(session.scalars(select(Device.device_id))) == set(device_ids[1:])

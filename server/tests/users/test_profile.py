@@ -98,10 +98,17 @@ def test_repeated_ai_consent_keeps_its_first_timestamp(client, clock):
     assert profile["aiConsentAt"] == "2027-01-09T12:00:00Z"
 
 
-def test_ai_consent_can_be_withdrawn(client):
+def test_ai_consent_can_be_given_as_a_timestamp(client):
+    profile = client.patch("/me", json={"aiConsentAt": "2027-01-09T11:00:00Z"}).json()
+
+    assert profile["hasAiConsent"] is True
+
+
+@pytest.mark.parametrize("fields", [{"hasAiConsent": False}, {"aiConsentAt": None}])
+def test_ai_consent_can_be_withdrawn(client, fields):
     client.patch("/me", json={"hasAiConsent": True})
 
-    assert client.patch("/me", json={"hasAiConsent": False}).json()["hasAiConsent"] is False
+    assert client.patch("/me", json=fields).json()["hasAiConsent"] is False
 
 
 def test_patch_does_not_change_another_user(client, other_client, other_user):
