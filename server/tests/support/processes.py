@@ -86,5 +86,5 @@ def build_environment(settings):
 
 def create_api_process(settings, *uvicorn_options, app_path="dev.api:app"):
     port = find_free_port()
-    arguments = [sys.executable, "-m", "uvicorn", app_path, "--port", port, *uvicorn_options]
-    return ServerProcess(arguments, port=port, env=build_environment(settings))
+    arguments = [sys.executable, "-m", "uvicorn", app_path, "--port", port, "--loop", "asyncio"]
+    return ServerProcess([*arguments, *uvicorn_options], port=port, env=build_environment(settings))
