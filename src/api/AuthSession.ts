@@ -59,6 +59,10 @@ export class AuthSession {
       // Saved before use: using the successor revokes the stored refresh token.
       await tokenStore.saveTokens(tokens);
       account.tokens = tokens;
+      // A sign-out during the save has cleared the token store too early.
+      if (this.account === null) {
+        await tokenStore.clearTokens();
+      }
     } catch (error) {
       const {code, status, cause} = toAppError(error);
       if (status === 401) {

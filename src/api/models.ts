@@ -1,5 +1,11 @@
 // The app's names for the generated API types.
-import type {BookRead, SyncPage, TipRead} from './generated';
+import type {
+  BookRead,
+  BookUpsert,
+  SyncPage,
+  TipRead,
+  TipUpsert,
+} from './generated';
 
 export type {
   BookPatch as BookFields,
@@ -18,12 +24,14 @@ export type {
   UserRead as Profile,
 } from './generated';
 
-export type NewBook = Pick<
-  BookRead,
-  'title' | 'author' | 'status' | 'startedOn' | 'finishedOn' | 'createdAt'
->;
+export type NewBook = BookUpsert &
+  Pick<
+    BookRead,
+    'title' | 'author' | 'status' | 'startedOn' | 'finishedOn' | 'createdAt'
+  >;
 
-export type NewTip = Pick<TipRead, 'bookId' | 'text' | 'source' | 'createdAt'>;
+export type NewTip = TipUpsert &
+  Pick<TipRead, 'bookId' | 'text' | 'source' | 'createdAt'>;
 
 export type LibraryChanges = Pick<SyncPage, 'books' | 'tips' | 'tombstones'>;
 

@@ -1,5 +1,6 @@
 import type {Unsubscribe} from '../services/Unsubscribe';
-import {syncNow} from '../store/sync/thunks';
+import {selectIsSyncingMutations} from '../store/sync/selectors';
+import {syncLibrary, syncNow} from '../store/sync/thunks';
 import type {AppThunk} from '../store/types';
 import {computeBackoffDelay} from './backoff';
 import {startTimer} from './watchState';
@@ -9,7 +10,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 /** Keeps a connection to `/events` open until the returned function is called. */
 export const subscribeToEvents =
   (): AppThunk<Unsubscribe> =>
-  (dispatch, _getState, {services, authSession}) => {
+  (dispatch, getState, {services, authSession}) => {
     const url = `${services.config.apiUrl.replace(/^http/, 'ws')}/events`;
     let failureCount = 0;
     /** Closes the socket, or cancels the timer that would reconnect it. */
@@ -20,9 +21,13 @@ export const subscribeToEvents =
       const accessToken = authSession.account?.tokens.accessToken ?? '';
       socket.onopen = () => socket.send(JSON.stringify({accessToken}));
       // `ready` needs a sync as `changed` does, for the changes made while disconnected.
-      socket.onmessage = () => {
+      socket.onmessage = ({data}) => {
         failureCount = 0;
-        dispatch(syncNow());
+        // The server also announces this device's own writes.
+        const isOwnWrite =
+          JSON.parse(data).type === 'changed' &&
+          selectIsSyncingMutations(getState());
+        dispatch(isOwnWrite ? syncLibrary() : syncNow());
       };
       socket.onclose = ({code}) => {
         if (code === UNAUTHORIZED_CLOSE_CODE) {

@@ -3,6 +3,7 @@ import type {AppError} from '../api/errors';
 import * as operations from '../api/generated';
 import type {Client} from '../api/generated/client';
 import {i18n} from '../i18n';
+import {selectionsReceived} from '../store/history/slice';
 import {hasUserText} from '../store/queue/mutations';
 import type {Mutation} from '../store/queue/mutations';
 import {selectNextMutation} from '../store/queue/selectors';
@@ -41,8 +42,10 @@ function sendMutation(client: Client, mutation: Mutation): Promise<unknown> {
   }
 }
 
-function isRefusal({status}: AppError): boolean {
+/** A response without an error code comes from a proxy, and says nothing about the mutation. */
+function isRefusal({code, status}: AppError): boolean {
   return (
+    code !== 'unknown' &&
     status !== null &&
     status >= 400 &&
     status < 500 &&
@@ -71,6 +74,13 @@ const replayMutation =
     );
     if (error !== null && !isRefusal(error)) {
       throw error;
+    }
+    if (error !== null && mutation.kind === 'upsertSelection') {
+      // A date without a selection would queue another one, to be refused in turn.
+      const {targetId: date, body} = mutation;
+      dispatch(
+        selectionsReceived([{date, tipIds: body.tipIds, completedAt: null}]),
+      );
     }
     if (error === null || isObsolete(mutation, error)) {
       dispatch(mutationAcknowledged(mutation.id));

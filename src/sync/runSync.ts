@@ -11,6 +11,7 @@ import {selectAcknowledgedMutations} from '../store/queue/selectors';
 import {loadQueue, removeMutations} from '../store/queue/thunks';
 import {showFailure} from '../store/snackbar/showFailure';
 import {showSnackbar} from '../store/snackbar/slice';
+import {selectIsSyncDue} from '../store/sync/selectors';
 import {syncFailed, syncStarted, syncSucceeded} from '../store/sync/slice';
 import {ensureTodaySelection, refreshToday} from '../store/today/thunks';
 import type {AppThunk} from '../store/types';
@@ -25,11 +26,12 @@ const removeAcknowledgedMutations = (): Step => (dispatch, getState) =>
   );
 
 /**
- * Sends and fetches everything, and resolves to the first failure. A failed step
+ * Sends the queue, fetches, and resolves to the first failure. A failed step
  * does not stop the others, unless the server is unreachable or the session ends.
  */
 const exchangeData =
-  (): AppThunk<Promise<AppError | undefined>> => async (dispatch, getState) => {
+  (isFullSync: boolean): AppThunk<Promise<AppError | undefined>> =>
+  async (dispatch, getState) => {
     const {session} = getState();
     const failures: AppError[] = [];
 
@@ -54,17 +56,23 @@ const exchangeData =
     if (await runStep(loadQueue())) {
       await runStep(replayQueue());
     }
-    const [hasLibrary, hasToday, hasHistory] = await Promise.all(
-      [
-        pullLibrary(),
-        refreshToday(),
-        refreshHistory(),
-        refreshProfile(),
-        refreshEntitlement(),
-      ].map(runStep),
+    const hasSentSelection = selectAcknowledgedMutations(getState()).some(
+      ({kind}) => kind === 'upsertSelection',
     );
+    const librarySteps = [
+      pullLibrary(),
+      refreshToday(),
+      ...(isFullSync || hasSentSelection ? [refreshHistory()] : []),
+    ];
+    const accountSteps = isFullSync
+      ? [refreshProfile(), refreshEntitlement()]
+      : [];
+    const [libraryResults] = await Promise.all([
+      Promise.all(librarySteps.map(runStep)),
+      Promise.all(accountSteps.map(runStep)),
+    ]);
     // Until the cache holds their results, acknowledged mutations keep them on screen.
-    if (hasLibrary && hasToday && hasHistory) {
+    if (libraryResults.every(Boolean)) {
       await runStep(removeAcknowledgedMutations());
     }
     return failures[0];
@@ -85,9 +93,12 @@ const recordFailure =
 
 const syncWithServer =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
-    const {session} = getState();
+    if (!selectIsSyncDue(getState())) {
+      return true;
+    }
+    const {session, sync} = getState();
     dispatch(syncStarted());
-    const failure = await dispatch(exchangeData());
+    const failure = await dispatch(exchangeData(sync.isFullSyncDue));
     if (getState().session !== session) {
       return false;
     }
@@ -101,7 +112,7 @@ const syncWithServer =
     return true;
   };
 
-/** One sync. Use `syncNow`, which keeps two from overlapping. */
+/** One sync. Use `syncNow` or `syncLibrary`, which keep two from overlapping. */
 export const runSync =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
     const {session} = getState();

@@ -2,6 +2,7 @@ import type {Unsubscribe} from '../services/Unsubscribe';
 import type {AppStore} from '../store/createAppStore';
 import {
   selectActivationCount,
+  selectIsExpiryPostponed,
   selectIsOnline,
   selectLocalDate,
   selectPushToken,
@@ -9,7 +10,7 @@ import {
 } from '../store/device/selectors';
 import {selectIsPro} from '../store/entitlement/selectors';
 import {selectUndoableMutationId} from '../store/snackbar/selectors';
-import {syncNow} from '../store/sync/thunks';
+import {syncLibrary, syncNow} from '../store/sync/thunks';
 import {selectTodayStatus} from '../store/today/selectors';
 import {ensureTodaySelection} from '../store/today/thunks';
 import type {RootState} from '../store/types';
@@ -24,15 +25,16 @@ import {
 /** How long a new date waits for `/today` on a slow network before it takes the upcoming tips. */
 const TODAY_TIMEOUT_MS = 4000;
 
-/** A change to any of these values starts a sync. */
+/** A change to any of these values starts a full sync. */
 const selectSyncTriggers = (state: RootState): unknown[] => [
-  state.sync.requestCount,
   selectIsOnline(state),
   selectActivationCount(state),
   selectLocalDate(state),
   selectTimeZone(state),
   selectPushToken(state),
   selectIsPro(state),
+  // The next refused request ends a session whose expiry was postponed.
+  state.sync.errorCode === 'session_expired' && !selectIsExpiryPostponed(state),
 ];
 
 /** Decides when the signed-in account syncs. */
@@ -42,9 +44,14 @@ export function startSyncScheduler(store: AppStore): Unsubscribe {
   };
   return combineSubscriptions([
     startStateEffect(store, selectSyncTriggers, startSync),
+    watchState(
+      store,
+      state => state.sync.requestCount,
+      () => store.dispatch(syncLibrary()),
+    ),
     watchState(store, selectUndoableMutationId, (_heldId, releasedId) => {
       if (releasedId !== undefined) {
-        startSync();
+        store.dispatch(syncLibrary());
       }
     }),
     startStateEffect(

@@ -3,6 +3,7 @@ import {signOut} from '../../src/store/session/thunks';
 import {
   advanceTime,
   createSyncedDevice,
+  getRequests,
   selectTipTexts,
   setAppState,
   waitUntilIdle,
@@ -16,6 +17,19 @@ it('pulls a change that another device made', async () => {
   await waitUntilIdle();
 
   expect(device.selectState(selectTipTexts)).toEqual(['Remote']);
+});
+
+it('fetches only the library and Today, once, for its own write', async () => {
+  const {api, book, device} = await createSyncedDevice();
+  api.requests.length = 0;
+
+  await device.dispatch(addTip({bookId: book.id, text: 'Local'}));
+  await waitUntilIdle();
+
+  expect(getRequests(api, 'GET', '/').map(({path}) => path)).toEqual([
+    '/sync',
+    '/today',
+  ]);
 });
 
 it('is connected only in the foreground', async () => {

@@ -2,6 +2,7 @@ import {selectBooks} from '../../src/store/library/selectors';
 import {
   addBook,
   addTip,
+  discardBook,
   discardTip,
   editTip,
 } from '../../src/store/library/thunks';
@@ -56,9 +57,9 @@ describe('replay', () => {
 
   it.each([408, 429, 500, 503])('retries after status %i', async status => {
     const {api, account, tip, device} = await createSyncedDevice();
-    const restoreServer = api.addHandler('PATCH', '/tips/{id}', () => ({
-      status,
-    }));
+    const restoreServer = api.addHandler('PATCH', '/tips/{id}', () =>
+      createErrorResponse(status, 'service_unavailable'),
+    );
     await device.dispatch(editTip(tip.id, {text: 'Edited'}));
     await waitUntilIdle();
 
@@ -66,6 +67,21 @@ describe('replay', () => {
     await advanceTime(1000);
 
     expect(getServerTipTexts(account)).toEqual(['Edited']);
+  });
+
+  it('retries a deletion after a 404 from a proxy', async () => {
+    const {api, account, book, device} = await createSyncedDevice();
+    const restoreServer = api.addHandler('DELETE', '/books/{id}', () => ({
+      status: 404,
+      body: 'No such host',
+    }));
+    await device.dispatch(discardBook(book.id));
+    await waitUntilIdle();
+
+    restoreServer();
+    await advanceTime(1000);
+
+    expect(account.books.size).toBe(0);
   });
 
   it('retries without waiting for the backoff when the app becomes active', async () => {

@@ -108,6 +108,20 @@ describe('signing out', () => {
     expect(await device.services.tokenStore.loadTokens()).toBeNull();
   });
 
+  it('removes the tokens that a concurrent refresh stores', async () => {
+    const {api, device} = await createSyncedDevice();
+    const {tokenStore} = device.services;
+    jest.spyOn(tokenStore, 'saveTokens').mockImplementation(async tokens => {
+      await device.dispatch(signOut());
+      tokenStore.tokens.setValue(tokens);
+    });
+    api.accessTokens.clear();
+
+    await device.dispatch(syncNow());
+
+    expect(await tokenStore.loadTokens()).toBeNull();
+  });
+
   it('unregisters the device on the server and natively', async () => {
     const {account, device} = await createSyncedDevice();
 

@@ -14,6 +14,9 @@ export const selectIsForeground = (state: RootState): boolean =>
 export const selectActivationCount = (state: RootState): number =>
   state.device.activationCount;
 
+export const selectIsExpiryPostponed = (state: RootState): boolean =>
+  state.device.expiryPostponementCount > 0;
+
 export const selectTimeZone = (state: RootState): string =>
   state.device.timeZone;
 

@@ -21,6 +21,8 @@ interface DeviceState {
   registration: DeviceRegistration | null;
   /** The server keeps the last reported timezone, so each activation reports it again. */
   isRegistrationDue: boolean;
+  /** Number of mounted forms that postpone a session expiry. */
+  expiryPostponementCount: number;
 }
 
 interface ClockReading {
@@ -39,6 +41,7 @@ const initialState: DeviceState = {
   pushRegistration: null,
   registration: null,
   isRegistrationDue: true,
+  expiryPostponementCount: 0,
 };
 
 export const deviceSlice = createSlice({
@@ -76,6 +79,12 @@ export const deviceSlice = createSlice({
       state.registration = payload;
       state.isRegistrationDue = false;
     },
+    expiryPostponed: state => {
+      state.expiryPostponementCount += 1;
+    },
+    expiryResumed: state => {
+      state.expiryPostponementCount -= 1;
+    },
   },
   extraReducers: builder => {
     builder
@@ -99,6 +108,8 @@ export const {
   clockRead,
   connectivityChanged,
   deviceRegistered,
+  expiryPostponed,
+  expiryResumed,
   notificationPermissionChanged,
   pushRegistrationChanged,
 } = deviceSlice.actions;

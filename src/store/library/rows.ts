@@ -22,8 +22,8 @@ export const EMPTY_ROWS: LibraryRows = {books: {}, tipsByBookId: {}};
 export function buildBook(id: string, body: NewBook): Book {
   return {
     id,
-    ...body,
     isPaused: false,
+    ...body,
     updatedAt: body.createdAt,
     syncVersion: 0,
   };
@@ -33,12 +33,12 @@ export function buildBook(id: string, body: NewBook): Book {
 function buildTip(id: string, body: NewTip): Tip {
   return {
     id,
-    ...body,
     isFavorite: false,
     isHidden: false,
     highlightText: null,
     note: null,
     sourceLocation: null,
+    ...body,
     shownCount: 0,
     lastShownOn: null,
     updatedAt: body.createdAt,

@@ -105,15 +105,11 @@ export async function removeUnusedSegments(
   await storage.removeKeys(storedKeys.filter(key => !usedKeys.has(key)));
 }
 
-/** Returns undefined if there is no log or any part of it is unreadable. */
-export async function readLog(
+/** Returns undefined if any segment is unreadable. */
+async function readSegments(
   storage: AccountStorage,
-): Promise<LibraryLog | undefined> {
-  const [index] = await storage.readValues<LogIndex>([INDEX_KEY]);
-  if (index === undefined) {
-    return undefined;
-  }
-  const keys = getSegmentKeys(index);
+  keys: string[],
+): Promise<Segment[] | undefined> {
   const segments: Segment[] = [];
   // Small reads keep the JavaScript thread responsive while a large library loads.
   for (let start = 0; start < keys.length; start += SEGMENTS_PER_READ) {
@@ -125,10 +121,46 @@ export async function readLog(
     }
     segments.push(...batch);
   }
-  const changes = {
-    books: segments.flatMap(segment => segment.books ?? []),
-    tips: segments.flatMap(segment => segment.tips ?? []),
-    tombstones: segments.flatMap(segment => segment.tombstones ?? []),
+  return segments;
+}
+
+export function mergeChanges(parts: Partial<LibraryChanges>[]): LibraryChanges {
+  return {
+    books: parts.flatMap(part => part.books ?? []),
+    tips: parts.flatMap(part => part.tips ?? []),
+    tombstones: parts.flatMap(part => part.tombstones ?? []),
   };
-  return {index, changes};
+}
+
+/** Returns undefined if there is no log or any part of it is unreadable. */
+export async function readLog(
+  storage: AccountStorage,
+): Promise<LibraryLog | undefined> {
+  const [index] = await storage.readValues<LogIndex>([INDEX_KEY]);
+  const segments =
+    index && (await readSegments(storage, getSegmentKeys(index)));
+  return segments && {index, changes: mergeChanges(segments)};
+}
+
+/** Removes the tombstones and their rows atomically, rewriting only the segments that hold them. */
+export async function purgeDeletedRows(
+  storage: AccountStorage,
+  index: LogIndex,
+): Promise<void> {
+  const keys = getSegmentKeys(index);
+  const segments = (await readSegments(storage, keys)) ?? [];
+  const deletedIds = new Set(
+    mergeChanges(segments).tombstones.map(({id}) => id),
+  );
+  const isKept = ({id}: {id: string}): boolean => !deletedIds.has(id);
+  const purgedSegments: Record<string, Segment> = {};
+  segments.forEach(({books = [], tips = [], tombstones = []}, offset) => {
+    if (![...books, ...tips, ...tombstones].every(isKept)) {
+      purgedSegments[keys[offset]] = {
+        books: books.filter(isKept),
+        tips: tips.filter(isKept),
+      };
+    }
+  });
+  await storage.writeValues(purgedSegments);
 }

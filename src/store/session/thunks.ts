@@ -2,6 +2,7 @@ import {AppError} from '../../api/errors';
 import * as operations from '../../api/generated';
 import type {Tokens} from '../../services/TokenStore';
 import {getDeviceId} from '../device/registration';
+import {selectIsExpiryPostponed} from '../device/selectors';
 import {readClock, requestNotificationPermission} from '../device/thunks';
 import {getAccountPrefix} from '../persistence/AccountStorage';
 import {ignoreStorageFailure, loadCache} from '../persistence/cache';
@@ -111,6 +112,9 @@ const endSession =
 export const expireSession =
   (): AppThunk =>
   (dispatch, getState, {services}) => {
+    if (selectIsExpiryPostponed(getState())) {
+      return;
+    }
     const email = selectProfile(getState())?.email ?? null;
     dispatch(endSession(signedOut({email})));
     services.tokenStore

@@ -1,5 +1,7 @@
 import {selectIsOnline} from '../device/selectors';
 import {
+  selectAppliedMutations,
+  selectNextMutation,
   selectPendingMutations,
   selectRejectedMutations,
 } from '../queue/selectors';
@@ -28,6 +30,14 @@ export const selectLastSyncedAt = (state: RootState): string | null =>
 
 export const selectIsSyncing = (state: RootState): boolean =>
   state.sync.isSyncing;
+
+export const selectIsSyncingMutations = (state: RootState): boolean =>
+  selectIsSyncing(state) && selectAppliedMutations(state).length > 0;
+
+export const selectIsSyncDue = (state: RootState): boolean =>
+  state.sync.isFullSyncDue ||
+  state.sync.isPullDue ||
+  selectNextMutation(state) !== undefined;
 
 export const selectSyncErrorCode = (state: RootState): string | null =>
   selectIsOnline(state) ? state.sync.errorCode : 'offline';

@@ -8,8 +8,11 @@ interface SyncState {
   errorCode: string | null;
   /** Number of consecutive failures, which sets the backoff. */
   failureCount: number;
-  /** Each increment makes the scheduler start a sync. */
+  /** Each increment makes the scheduler start a library sync. */
   requestCount: number;
+  isFullSyncDue: boolean;
+  /** True if the library may have changed on the server since the last pull started. */
+  isPullDue: boolean;
 }
 
 const initialState: SyncState = {
@@ -18,6 +21,8 @@ const initialState: SyncState = {
   errorCode: null,
   failureCount: 0,
   requestCount: 0,
+  isFullSyncDue: true,
+  isPullDue: true,
 };
 
 export const syncSlice = createSlice({
@@ -27,8 +32,18 @@ export const syncSlice = createSlice({
     syncRequested: state => {
       state.requestCount += 1;
     },
+    accountInvalidated: state => {
+      state.isFullSyncDue = true;
+    },
+    libraryInvalidated: state => {
+      state.isPullDue = true;
+    },
     syncStarted: state => {
       state.isSyncing = true;
+      state.isFullSyncDue = false;
+    },
+    pullStarted: state => {
+      state.isPullDue = false;
     },
     syncSucceeded: (state, {payload: syncedAt}: PayloadAction<string>) => {
       state.isSyncing = false;
@@ -40,6 +55,7 @@ export const syncSlice = createSlice({
       state.isSyncing = false;
       state.errorCode = errorCode;
       state.failureCount += 1;
+      state.isFullSyncDue = true;
     },
   },
   extraReducers: builder => {
@@ -49,5 +65,12 @@ export const syncSlice = createSlice({
   },
 });
 
-export const {syncFailed, syncRequested, syncStarted, syncSucceeded} =
-  syncSlice.actions;
+export const {
+  accountInvalidated,
+  libraryInvalidated,
+  pullStarted,
+  syncFailed,
+  syncRequested,
+  syncStarted,
+  syncSucceeded,
+} = syncSlice.actions;

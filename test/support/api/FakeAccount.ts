@@ -52,7 +52,7 @@ export class FakeAccount {
   readonly devices = new Map<string, DeviceRegistration>();
   readonly idempotencyKeys = new Set<string>();
   readonly sockets: FakeWebSocket[] = [];
-  private syncVersion = 0;
+  syncVersion = 0;
 
   constructor({
     email = 'reader@example.com',

@@ -49,6 +49,24 @@ function checkExists(account: FakeAccount, entityType: EntityType, id: string) {
   );
 }
 
+/** Deleting a deleted row succeeds and changes nothing. */
+function createDeletion(
+  entityType: EntityType,
+  removeRow: (account: FakeAccount, id: string) => void,
+): Write {
+  return {
+    findError: ({account, params: {id}}) =>
+      account.tombstones.has(id)
+        ? undefined
+        : checkExists(account, entityType, id),
+    commit: ({account, params: {id}}) => {
+      if (!account.tombstones.has(id)) {
+        removeRow(account, id);
+      }
+    },
+  };
+}
+
 function readSyncPage({account, query}: HandlerRequest): FakeResponse {
   const cursor = Number(query.cursor);
   const changedRows = [
@@ -59,14 +77,15 @@ function readSyncPage({account, query}: HandlerRequest): FakeResponse {
     .filter(row => row.syncVersion > cursor)
     .sort((left, right) => left.syncVersion - right.syncVersion);
   const rows = changedRows.slice(0, Number(query.limit));
+  const hasMore = changedRows.length > rows.length;
   return {
     status: 200,
     body: {
       books: rows.filter(row => 'title' in row),
       tips: rows.filter(row => 'text' in row),
       tombstones: rows.filter(row => 'entityType' in row),
-      cursor: rows.at(-1)?.syncVersion ?? cursor,
-      hasMore: changedRows.length > rows.length,
+      cursor: hasMore ? rows.at(-1)!.syncVersion : account.syncVersion,
+      hasMore,
       remainingCount: changedRows.length - rows.length,
     },
   };
@@ -94,7 +113,7 @@ const WRITES: [method: string, path: string, write: Write][] = [
   [
     'DELETE',
     '/books/{id}',
-    {commit: ({account, params}) => account.removeBook(params.id)},
+    createDeletion('book', (account, id) => account.removeBook(id)),
   ],
   [
     'PUT',
@@ -118,7 +137,7 @@ const WRITES: [method: string, path: string, write: Write][] = [
   [
     'DELETE',
     '/tips/{id}',
-    {commit: ({account, params}) => account.removeTip(params.id)},
+    createDeletion('tip', (account, id) => account.removeTip(id)),
   ],
 ];
 

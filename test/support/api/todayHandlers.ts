@@ -1,10 +1,13 @@
+import dayjs from 'dayjs';
 import type {InsightStatus, Today} from '../../../src/api/models';
 import type {FakeAccount} from './FakeAccount';
 import type {FakeApi} from './FakeApi';
 import {createWriteHandler} from './libraryHandlers';
+import {createErrorResponse} from './types';
 
 const SELECTION_SIZE = 5;
-const UPCOMING_TIP_COUNT = 35;
+const UPCOMING_DAY_COUNT = 7;
+const UPCOMING_TIP_COUNT = SELECTION_SIZE * UPCOMING_DAY_COUNT;
 
 function getInsightStatus(
   account: FakeAccount,
@@ -80,11 +83,17 @@ export function addTodayHandlers(api: FakeApi) {
     'PUT',
     '/daily-selections/{date}',
     createWriteHandler({
+      findError: ({account, params: {date}}) =>
+        dayjs(date).diff(account.getLocalDate(), 'day') > UPCOMING_DAY_COUNT
+          ? createErrorResponse(422, 'validation_failed', {date: 'invalid'})
+          : undefined,
       commit: ({account, params: {date}, body}) => {
         const stored = account.selections.get(date);
         account.selections.set(date, {
           date,
-          tipIds: stored?.tipIds.length ? stored.tipIds : body.tipIds,
+          tipIds: stored?.tipIds.length
+            ? stored.tipIds
+            : body.tipIds.filter(id => account.tips.has(id)),
           completedAt: stored?.completedAt ?? body.completedAt ?? null,
         });
       },
