@@ -65,6 +65,7 @@ it('opens candidate tips above the new book when Suggest tips is on', async () =
 
 it.each([
   {label: 'Title', text: '   ', message: 'Enter the book’s title'},
+  {label: 'Title', text: '\u200b', message: 'Enter the book’s title'},
   {
     label: 'Title',
     text: 'a'.repeat(201),

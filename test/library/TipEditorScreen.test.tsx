@@ -62,6 +62,7 @@ describe('a new tip', () => {
 
   it.each([
     {text: '  ', message: 'Write a tip first'},
+    {text: '\u200b', message: 'Write a tip first'},
     {text: 'a'.repeat(281), message: 'Shorten this by 1 character'},
   ])('is refused with "$message"', async ({text, message}) => {
     const {account, store} = await renderQuickCapture(text);

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {countCharacters, LIMITS} from '../../api/limits';
 import type {Book} from '../../api/models';
 import {i18n} from '../../i18n';
+import {hasVisibleCharacter} from '../../utils/visibleText';
 import {BOOK_STATUSES} from './bookStatuses';
 
 export type BookFields = Pick<
@@ -21,8 +22,8 @@ function createTextSchema(limit: number): z.ZodString {
 
 export const bookFormSchema = z
   .object({
-    title: createTextSchema(LIMITS.bookTitle).min(
-      1,
+    title: createTextSchema(LIMITS.bookTitle).refine(
+      hasVisibleCharacter,
       i18n.t('library.bookEditor.titleRequired'),
     ),
     author: createTextSchema(LIMITS.bookAuthor),

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {countCharacters, LIMITS} from '../../api/limits';
 import {i18n} from '../../i18n';
+import {hasVisibleCharacter} from '../../utils/visibleText';
 import {bookFormSchema} from './bookForm';
 
 /** Returns the message for a `text` over the limit, or undefined. */
@@ -14,7 +15,7 @@ export function getTipLengthError(text: string): string | undefined {
 const tipTextSchema = z
   .string()
   .trim()
-  .min(1, i18n.t('library.tipEditor.textRequired'))
+  .refine(hasVisibleCharacter, i18n.t('library.tipEditor.textRequired'))
   .superRefine((text, context) => {
     const message = getTipLengthError(text);
     if (message) {
