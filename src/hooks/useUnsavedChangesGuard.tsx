@@ -7,6 +7,7 @@ import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {ConfirmDialog} from '../components/ConfirmDialog';
+import {usePostponedExpiry} from '../store/session/usePostponedExpiry';
 
 interface UnsavedChangesGuard {
   /** Render anywhere in the screen. */
@@ -26,6 +27,7 @@ export function useUnsavedChangesGuard(
     null,
   );
 
+  usePostponedExpiry(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({data}) => {
     if (isRemovalAllowed.current) {
       navigation.dispatch(data.action);
