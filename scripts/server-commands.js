@@ -4,7 +4,7 @@ const POETRY_RUN = 'poetry -C server run';
 const PREPARE_DATABASE_COMMAND = `${POETRY_RUN} python -m dev.prepare_database`;
 
 function getApiCommand(apiPort) {
-  return `${POETRY_RUN} uvicorn dev.api:app --host 127.0.0.1 --port ${apiPort}`;
+  return `${POETRY_RUN} uvicorn dev.api:app --loop asyncio --host 127.0.0.1 --port ${apiPort}`;
 }
 
 /** Beat locks its schedule file, so `apiPort` gives each running server its own. */
