@@ -29,6 +29,9 @@ function ignoreLogMessage(level: 'warn' | 'error', prefix: string) {
 ignoreLogMessage('warn', 'ImageBackground is deprecated');
 // The tab navigator sets internal state on a 32 ms timer after each transition.
 ignoreLogMessage('error', 'An update to BottomTabView inside a test');
+// FlashList sets internal state in an animation frame after each layout.
+ignoreLogMessage('error', 'An update to ForwardRef(FlashList) inside a test');
+ignoreLogMessage('error', 'An update to ViewHolderCollection inside a test');
 
 setUpTests();
 configure({asyncUtilTimeout: 15_000});
