@@ -35,7 +35,7 @@ def create_generation_log(session, user, *, count, attempt_count):
     save_row(session, log)
 
 
-def test_pro_user_gets_at_most_twenty_candidates(client, provider):
+def test_acceptance_check_5_pro_user_gets_at_most_twenty_candidates(client, provider):
     texts = [f"Lesson {number}" for number in range(25)]
     set_candidates(provider, *texts)
 
@@ -48,7 +48,9 @@ def test_author_is_optional(client, provider):
     assert client.post("/candidates", json={"title": "Walden"}).status_code == 200
 
 
-def test_provider_failure_is_an_error_and_creates_no_tips(client, provider, session):
+def test_acceptance_check_6_provider_failure_is_an_error_and_creates_no_tips(
+    client, provider, session
+):
     provider.set_responses(build_error_response(500))
 
     assert get_error(request_candidates(client)) == (502, "generation_failed")

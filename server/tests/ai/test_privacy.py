@@ -36,7 +36,7 @@ def get_prompt_data(provider):
     return json.loads(request.json["messages"][-1]["content"])
 
 
-def test_job_at_half_past_six_stores_four_insights_from_a_prompt_without_name_or_email(
+def test_acceptance_check_7_job_stores_four_insights_from_a_prompt_without_name_or_email(
     services, session, provider, user
 ):
     create_tips(session, user, tip_count=10, text="WILL TURNER, mail this to wt1990@example.com")

@@ -27,7 +27,7 @@ def report_timezone(client, device, timezone_name):
     client.put("/me/device", json=body).raise_for_status()
 
 
-def test_push_is_sent_at_seven_berlin_time(services, device):
+def test_acceptance_check_8_push_is_sent_at_seven_berlin_time(services, device):
     run_scheduler_until(services, parse_local_time("2027-01-09 23:59"))
 
     assert list_send_times(services) == [datetime.fromisoformat("2027-01-09T06:00Z")]
