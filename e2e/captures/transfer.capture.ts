@@ -108,6 +108,20 @@ test('import and undo', async ({page, account}) => {
   await captureScreen(page, 'import-undone');
 });
 
+test('grown file', async ({page, account}) => {
+  await account.addBook({
+    title: 'The Elements of Style',
+    tips: ['Omit needless'],
+  });
+  await account.addBook({title: 'Walden', tips: ['Simplify, simplify.']});
+  const laterNote = buildClipping(WALDEN, 410, 'Start with the desk', 'Note');
+  await openTransferScreen(page, account, 'Import');
+  await chooseFile(page, 'My Clippings.txt', CLIPPINGS + laterNote);
+
+  await page.getByRole('button', {name: '5 skipped'}).click();
+  await captureScreen(page, 'import-skipped-grown');
+});
+
 test('imported book', async ({page, account}) => {
   await openTransferScreen(page, account, 'Import');
   await chooseFile(page, 'My Clippings.txt', CLIPPINGS);

@@ -119,6 +119,7 @@ def test_line_breaks_become_line_feeds(line_break):
     [
         (build_clipping("", kind="Bookmark"), "bookmark"),
         (build_clipping(""), "empty"),
+        (build_clipping("\u200b"), "empty"),
         ("Walden\nno metadata\n\nText\n==========\n", "malformed"),
         (build_clipping("Text", metadata="- Your _KIND_ at 5 | Added on _DATE_"), "malformed"),
         (build_clipping("News", kind="Clip This Article"), "article"),

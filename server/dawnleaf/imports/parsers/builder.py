@@ -4,7 +4,12 @@ import re
 from dataclasses import dataclass, field
 
 from dawnleaf.exports.records import BookRecord, TipRecord
-from dawnleaf.imports.comparison import BookIndex, are_authors_compatible, compute_text_key
+from dawnleaf.imports.comparison import (
+    INVISIBLE_PATTERN,
+    BookIndex,
+    are_authors_compatible,
+    compute_text_key,
+)
 from dawnleaf.imports.parsed_file import FileFormat, ParsedFile, SkippedEntries, SkipReason
 from dawnleaf.imports.parsers.annotations import Annotation, attach_notes, split_versions
 from dawnleaf.imports.parsers.authors import format_authors
@@ -61,7 +66,7 @@ class ParsedFileBuilder:
             (text, annotation.note) if text else (annotation.note, "")
         )
 
-        if not annotation.text:
+        if not INVISIBLE_PATTERN.sub("", annotation.text).strip():
             if not is_limited:
                 self.skipped.add_entry(SkipReason.EMPTY, title)
         elif len(annotation.text) > MAX_HIGHLIGHT_LENGTH:
