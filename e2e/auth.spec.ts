@@ -64,7 +64,7 @@ test('a mailed code replaces the password', async ({page, account}) => {
   await expect(account.issueTokens()).rejects.toThrow('invalid_credentials');
 });
 
-test('a date of birth less than 13 years ago is refused and nothing is saved', async ({
+test('acceptance check 12: a date of birth less than 13 years ago is refused and nothing is saved', async ({
   page,
   createAccount,
 }) => {

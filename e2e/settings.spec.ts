@@ -13,7 +13,7 @@ test.beforeEach(async ({page, account}) => {
   await openTab(page, 'Settings');
 });
 
-test('a reminder time of 21:00 schedules the daily notification at 21:00', async ({
+test('acceptance check 9: a reminder time of 21:00 schedules the daily notification at 21:00', async ({
   page,
 }) => {
   await page.getByRole('button', {name: 'Reminder time'}).click();
