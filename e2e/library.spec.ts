@@ -28,7 +28,7 @@ async function deleteTipBySwipe(page: Page, text: string) {
   await getButton(page, 'Delete').click();
 }
 
-test('the empty Today of a new account opens Add book', async ({
+test('acceptance check 1: the empty Today of a new account opens Add book', async ({
   page,
   account,
 }) => {
@@ -43,7 +43,7 @@ test('the empty Today of a new account opens Add book', async ({
 });
 
 for (const isOffline of [false, true]) {
-  test(`a first book with three tips shows in Library and Today ${
+  test(`acceptance check 2: a first book with three tips shows in Library and Today ${
     isOffline ? 'offline' : 'online'
   }`, async ({page, account}) => {
     await openApp(page, account);
@@ -73,7 +73,7 @@ for (const isOffline of [false, true]) {
   });
 }
 
-test('Today shows the same five of eight tips when reopened', async ({
+test('acceptance check 3: Today shows the same five of eight tips when reopened', async ({
   page,
   otherPage,
   account,
