@@ -1,12 +1,14 @@
 import type {Page} from '@playwright/test';
 import {
   expect,
+  failRequests,
   getButton,
   getTipInput,
   openApp,
   openBook,
   openTab,
   setAirplaneMode,
+  submitCredentials,
   test,
 } from './support';
 
@@ -25,7 +27,7 @@ async function relaunchOnSyncScreen(page: Page) {
   await page.getByRole('button', {name: /^Sync/}).click();
 }
 
-test('a tip added in airplane mode reaches the server exactly once', async ({
+test('acceptance check 10: a tip added in airplane mode reaches the server exactly once', async ({
   page,
   account,
 }) => {
@@ -112,4 +114,31 @@ test('a tip for a book that another device deleted can be saved to another book'
   expect((await account.getLibrary()).tips).toMatchObject([
     {bookId, text: TIP_TEXT},
   ]);
+});
+
+test('text in an editor survives the expiry of the session', async ({
+  page,
+  account,
+}) => {
+  await account.addBook({title: 'Walden'});
+  await openApp(page, account);
+  await openBook(page, 'Walden');
+  await getButton(page, 'Add tip').click();
+  await getTipInput(page).fill(TIP_TEXT);
+  const restoreRequests = await failRequests(page, '/', {
+    status: 401,
+    code: 'invalid_token',
+  });
+  const refusedRefresh = page.waitForResponse('**/api/auth/refresh');
+  await account.addBook({title: 'Meditations'});
+  await refusedRefresh;
+
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Please sign in again.')).toBeVisible();
+  await restoreRequests();
+  await submitCredentials(page, 'Sign in', account);
+
+  await expect
+    .poll(() => account.getLibrary())
+    .toMatchObject({tips: [{text: TIP_TEXT}]});
 });

@@ -1,5 +1,5 @@
 import type {Unsubscribe} from '../services/Unsubscribe';
-import {selectIsSyncingMutations} from '../store/sync/selectors';
+import {echoReceived} from '../store/sync/slice';
 import {syncLibrary, syncNow} from '../store/sync/thunks';
 import type {AppThunk} from '../store/types';
 import {computeBackoffDelay} from './backoff';
@@ -7,10 +7,22 @@ import {startTimer} from './watchState';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
+/** `ready` needs a sync as `changed` does, for the changes made while disconnected. */
+const handleMessage =
+  (type: 'ready' | 'changed'): AppThunk =>
+  (dispatch, getState) => {
+    if (type === 'changed' && getState().sync.expectedEchoCount > 0) {
+      dispatch(echoReceived());
+      dispatch(syncLibrary());
+    } else {
+      dispatch(syncNow());
+    }
+  };
+
 /** Keeps a connection to `/events` open until the returned function is called. */
 export const subscribeToEvents =
   (): AppThunk<Unsubscribe> =>
-  (dispatch, getState, {services, authSession}) => {
+  (dispatch, _getState, {services, authSession}) => {
     const url = `${services.config.apiUrl.replace(/^http/, 'ws')}/events`;
     let failureCount = 0;
     /** Closes the socket, or cancels the timer that would reconnect it. */
@@ -20,14 +32,9 @@ export const subscribeToEvents =
       const socket = new WebSocket(url);
       const accessToken = authSession.account?.tokens.accessToken ?? '';
       socket.onopen = () => socket.send(JSON.stringify({accessToken}));
-      // `ready` needs a sync as `changed` does, for the changes made while disconnected.
       socket.onmessage = ({data}) => {
         failureCount = 0;
-        // The server also announces this device's own writes.
-        const isOwnWrite =
-          JSON.parse(data).type === 'changed' &&
-          selectIsSyncingMutations(getState());
-        dispatch(isOwnWrite ? syncLibrary() : syncNow());
+        dispatch(handleMessage(JSON.parse(data).type));
       };
       socket.onclose = ({code}) => {
         if (code === UNAUTHORIZED_CLOSE_CODE) {

@@ -11,6 +11,7 @@ import {mutationAcknowledged} from '../store/queue/slice';
 import {storeMutations} from '../store/queue/thunks';
 import {showSnackbar} from '../store/snackbar/slice';
 import {selectRejectedCount} from '../store/sync/selectors';
+import {mutationSent} from '../store/sync/slice';
 import type {AppThunk} from '../store/types';
 
 const RETRYABLE_STATUSES = [401, 408, 429];
@@ -68,6 +69,7 @@ function isObsolete(mutation: Mutation, {status}: AppError): boolean {
 const replayMutation =
   (mutation: Mutation): AppThunk<Promise<void>> =>
   async (dispatch, getState, {client}) => {
+    dispatch(mutationSent());
     const error = await sendMutation(client, mutation).then(
       () => null,
       toAppError,

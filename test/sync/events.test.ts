@@ -1,4 +1,5 @@
 import {addTip} from '../../src/store/library/thunks';
+import {selectProfile} from '../../src/store/profile/selectors';
 import {signOut} from '../../src/store/session/thunks';
 import {
   advanceTime,
@@ -30,6 +31,20 @@ it('fetches only the library and Today, once, for its own write', async () => {
     '/sync',
     '/today',
   ]);
+});
+
+it('fetches a profile change that is announced during its own write', async () => {
+  const {api, account, book, device} = await createSyncedDevice();
+  api.addHandler('PUT', '/tips/{id}', (_request, next) => {
+    account.profile = {...account.profile, name: 'Renamed'};
+    account.notifyChange();
+    return next();
+  });
+
+  await device.dispatch(addTip({bookId: book.id, text: 'Local'}));
+  await waitUntilIdle();
+
+  expect(device.selectState(selectProfile)?.name).toBe('Renamed');
 });
 
 it('is connected only in the foreground', async () => {

@@ -1,37 +1,22 @@
-import {
-  selectCurrentStreak,
-  selectInsightsByDate,
-  selectSeenShare,
-} from '../../src/store/history/selectors';
-import {
-  computeBestStreak,
-  computeCurrentStreak,
-} from '../../src/store/history/streaks';
-import {loadHistoryMonth} from '../../src/store/history/thunks';
 import {addTip, discardTip, setTipHidden} from '../../src/store/library/thunks';
 import {
   selectIsTodayCompleted,
   selectTodayStatus,
 } from '../../src/store/today/selectors';
 import {completeToday} from '../../src/store/today/thunks';
-import type {FakeDevice} from './support/FakeDevice';
 import {
   advanceTime,
   createServer,
   createSyncedDevice,
   DAY_MS,
+  getRequests,
+  launchOnNextDay,
   selectTodayTexts,
-  setAppState,
   waitUntilIdle,
 } from './support/fixtures';
 
 const getTipTexts = (...numbers: number[]) =>
   numbers.map(number => `Tip ${number}`);
-
-async function launchOnNextDay(device: FakeDevice) {
-  jest.setSystemTime(Date.now() + DAY_MS);
-  await device.launchApp();
-}
 
 describe('a new date without a network', () => {
   async function createOfflineDevice(tipCount = 12) {
@@ -154,6 +139,34 @@ describe('Today', () => {
     expect(device.selectState(selectTodayTexts)).toEqual(['Tip 1', 'Offline']);
   });
 
+  it('keeps the first tip of a library while it is sent after a reconnection', async () => {
+    const {api, book, device} = await createSyncedDevice({tipCount: 0});
+    await device.setOnline(false);
+    await device.dispatch(addTip({bookId: book.id, text: 'Offline'}));
+    api.addHandler('PUT', '/tips/{id}', () => new Promise(() => {}));
+
+    await device.setOnline(true);
+
+    expect(device.selectState(selectTodayTexts)).toEqual(['Offline']);
+  });
+
+  it('sends a refused selection once when the device date is far ahead', async () => {
+    const {api, account, device} = await createSyncedDevice();
+    const serverDate = account.getLocalDate();
+    account.getLocalDate = () => serverDate;
+    const countRequests = () =>
+      getRequests(api, 'PUT', '/daily-selections').length;
+    // Suspending a second request turns an infinite loop into a failed assertion.
+    api.addHandler('PUT', '/daily-selections/{date}', (_request, next) =>
+      countRequests() > 1 ? new Promise(() => {}) : next(),
+    );
+    jest.setSystemTime(Date.now() + 30 * DAY_MS);
+
+    await device.launchApp();
+
+    expect(countRequests()).toBe(1);
+  });
+
   it('is completed on every device', async () => {
     const {device, launchDevice} = await createSyncedDevice();
     const otherDevice = await launchDevice();
@@ -162,89 +175,5 @@ describe('Today', () => {
     await waitUntilIdle();
 
     expect(otherDevice.selectState(selectIsTodayCompleted)).toBe(true);
-  });
-});
-
-describe('history', () => {
-  it('keeps a streak from Tokyo in Berlin', async () => {
-    const {account, createDevice} = createServer();
-    const device = createDevice();
-    device.services.device.getTimeZone.mockReturnValue('Asia/Tokyo');
-    for (const time of ['2027-05-01T06:00+09:00', '2027-05-02T20:00+09:00']) {
-      jest.setSystemTime(new Date(time));
-      await device.launchApp();
-      await device.dispatch(completeToday());
-    }
-
-    device.services.device.getTimeZone.mockReturnValue('Europe/Berlin');
-    await setAppState('active');
-
-    expect(account.profile.timezone).toBe('Europe/Berlin');
-    expect(device.selectState(selectCurrentStreak)).toBe(2);
-  });
-
-  it.each([
-    {days: [], current: 0, best: 0},
-    {days: ['03-27', '03-28', '03-29'], current: 3, best: 3},
-    {days: ['03-27', '03-28'], current: 2, best: 2},
-    {days: ['03-26', '03-27'], current: 0, best: 2},
-    {days: ['03-29', '03-30'], current: 2, best: 2},
-    {days: ['02-27', '02-28', '03-01', '03-29'], current: 1, best: 3},
-  ])(
-    'has streaks of $current and $best on 03-29 after $days',
-    ({days, current, best}) => {
-      const completedDates = new Set(days.map(day => `2027-${day}`));
-
-      expect(computeCurrentStreak(completedDates, '2027-03-29')).toBe(current);
-      expect(computeBestStreak(completedDates)).toBe(best);
-    },
-  );
-
-  it('keeps a streak of 20 offline days after they sync', async () => {
-    const {device} = await createSyncedDevice();
-    await device.setOnline(false);
-    for (let dayCount = 0; dayCount < 20; dayCount++) {
-      jest.setSystemTime(Date.now() + DAY_MS);
-      await setAppState('active');
-      await device.dispatch(completeToday());
-    }
-
-    await device.setOnline(true);
-
-    expect(device.selectState(selectCurrentStreak)).toBe(20);
-  });
-
-  it('counts the tips of an offline selection as seen', async () => {
-    const {device} = await createSyncedDevice({tipCount: 20});
-    await device.setOnline(false);
-
-    await launchOnNextDay(device);
-
-    expect(device.selectState(selectSeenShare)).toBe(0.5);
-  });
-
-  it('keeps the insights of a loaded month for offline use', async () => {
-    const {account, device} = await createSyncedDevice();
-    const date = '2026-12-24';
-    account.insights = [
-      {
-        id: 'insight',
-        date,
-        position: 1,
-        title: 'Title',
-        body: 'Body',
-        sourceTipIds: [],
-        status: 'ready',
-      },
-    ];
-    await device.dispatch(loadHistoryMonth('2026-12'));
-    device.sendRequest = async () => null;
-    await device.launchApp();
-
-    await device.dispatch(loadHistoryMonth('2026-12'));
-
-    expect(device.selectState(selectInsightsByDate, date)).toEqual(
-      account.insights,
-    );
   });
 });

@@ -29,8 +29,6 @@ export type Mutation = Operation & {
   queuedAt: string;
   /** The server's error code, if it refused the mutation. */
   rejectionCode?: string;
-  /** Set between the server's commit and the pull that returns the changed row. Not stored. */
-  isAcknowledged?: boolean;
 };
 
 export type RejectedMutation = Mutation & {rejectionCode: string};

@@ -9,6 +9,9 @@ const {selectAll: selectMutations} = mutationAdapter.getSelectors(
   (state: RootState) => state.queue,
 );
 
+const selectIsAcknowledgedById = (state: RootState): Record<string, boolean> =>
+  state.queue.isAcknowledgedById;
+
 /** The mutations that selectors apply on top of the server's rows. */
 export const selectAppliedMutations = createSelector(
   [selectMutations],
@@ -16,13 +19,15 @@ export const selectAppliedMutations = createSelector(
 );
 
 export const selectPendingMutations = createSelector(
-  [selectAppliedMutations],
-  mutations => mutations.filter(mutation => !mutation.isAcknowledged),
+  [selectAppliedMutations, selectIsAcknowledgedById],
+  (mutations, isAcknowledgedById) =>
+    mutations.filter(({id}) => !isAcknowledgedById[id]),
 );
 
 export const selectAcknowledgedMutations = createSelector(
-  [selectAppliedMutations],
-  mutations => mutations.filter(mutation => mutation.isAcknowledged),
+  [selectAppliedMutations, selectIsAcknowledgedById],
+  (mutations, isAcknowledgedById) =>
+    mutations.filter(({id}) => isAcknowledgedById[id]),
 );
 
 export const selectRejectedMutations = createSelector(

@@ -11,6 +11,8 @@ export const queueSlice = createSlice({
   initialState: mutationAdapter.getInitialState({
     isLoaded: false,
     nextSequence: 0,
+    /** Mutations between the server's commit and the pull that returns their rows. Not stored. */
+    isAcknowledgedById: {} as Record<string, boolean>,
   }),
   reducers: {
     queueLoaded: (state, {payload}: PayloadAction<Mutation[]>) => {
@@ -26,9 +28,12 @@ export const queueSlice = createSlice({
     },
     mutationsStored: mutationAdapter.setMany,
     mutationAcknowledged: (state, {payload: id}: PayloadAction<string>) => {
-      state.entities[id].isAcknowledged = true;
+      state.isAcknowledgedById[id] = true;
     },
-    mutationsRemoved: mutationAdapter.removeMany,
+    mutationsRemoved: (state, {payload: ids}: PayloadAction<string[]>) => {
+      mutationAdapter.removeMany(state, ids);
+      ids.forEach(id => delete state.isAcknowledgedById[id]);
+    },
   },
 });
 

@@ -1,6 +1,5 @@
 import {selectIsOnline} from '../device/selectors';
 import {
-  selectAppliedMutations,
   selectNextMutation,
   selectPendingMutations,
   selectRejectedMutations,
@@ -30,9 +29,6 @@ export const selectLastSyncedAt = (state: RootState): string | null =>
 
 export const selectIsSyncing = (state: RootState): boolean =>
   state.sync.isSyncing;
-
-export const selectIsSyncingMutations = (state: RootState): boolean =>
-  selectIsSyncing(state) && selectAppliedMutations(state).length > 0;
 
 export const selectIsSyncDue = (state: RootState): boolean =>
   state.sync.isFullSyncDue ||

@@ -13,6 +13,8 @@ interface SyncState {
   isFullSyncDue: boolean;
   /** True if the library may have changed on the server since the last pull started. */
   isPullDue: boolean;
+  /** Number of the running sync's writes that `/events` has not announced yet. */
+  expectedEchoCount: number;
 }
 
 const initialState: SyncState = {
@@ -23,6 +25,7 @@ const initialState: SyncState = {
   requestCount: 0,
   isFullSyncDue: true,
   isPullDue: true,
+  expectedEchoCount: 0,
 };
 
 export const syncSlice = createSlice({
@@ -42,6 +45,12 @@ export const syncSlice = createSlice({
       state.isSyncing = true;
       state.isFullSyncDue = false;
     },
+    mutationSent: state => {
+      state.expectedEchoCount += 1;
+    },
+    echoReceived: state => {
+      state.expectedEchoCount -= 1;
+    },
     pullStarted: state => {
       state.isPullDue = false;
     },
@@ -50,11 +59,13 @@ export const syncSlice = createSlice({
       state.lastSyncedAt = syncedAt;
       state.errorCode = null;
       state.failureCount = 0;
+      state.expectedEchoCount = 0;
     },
     syncFailed: (state, {payload: errorCode}: PayloadAction<string>) => {
       state.isSyncing = false;
       state.errorCode = errorCode;
       state.failureCount += 1;
+      state.expectedEchoCount = 0;
       state.isFullSyncDue = true;
     },
   },
@@ -67,7 +78,9 @@ export const syncSlice = createSlice({
 
 export const {
   accountInvalidated,
+  echoReceived,
   libraryInvalidated,
+  mutationSent,
   pullStarted,
   syncFailed,
   syncRequested,

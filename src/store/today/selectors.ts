@@ -18,7 +18,7 @@ import {
 } from '../library/selectors';
 import type {LoadStatus} from '../library/selectors';
 import {selectHasAiConsent} from '../profile/selectors';
-import {selectIsSyncBlocked, selectSyncErrorCode} from '../sync/selectors';
+import {selectIsSyncBlocked} from '../sync/selectors';
 import type {RootState} from '../types';
 import {selectOfflineTipIds, selectQueuedTipIds} from './offlineSelection';
 
@@ -30,19 +30,11 @@ export const selectTodaySelection = (
 export const selectIsTodayCompleted = (state: RootState): boolean =>
   Boolean(selectTodaySelection(state)?.completedAt);
 
-/** While the server cannot fill a short selection, tips that wait in the queue fill it. */
+/** Tips that wait in the queue fill a short selection until the server has filled it. */
 export const selectTodayTips = createSelector(
-  [
-    selectTodaySelection,
-    selectQueuedTipIds,
-    selectSyncErrorCode,
-    selectLookupRows,
-  ],
-  (selection, queuedTipIds, syncErrorCode, rows): TipWithBook[] => {
-    const tipIds = new Set([
-      ...(selection?.tipIds ?? []),
-      ...(syncErrorCode === null ? [] : queuedTipIds),
-    ]);
+  [selectTodaySelection, selectQueuedTipIds, selectLookupRows],
+  (selection, queuedTipIds, rows): TipWithBook[] => {
+    const tipIds = new Set([...(selection?.tipIds ?? []), ...queuedTipIds]);
     return resolveTips(rows, [...tipIds])
       .filter(isEligible)
       .slice(0, LIMITS.selectionSize);

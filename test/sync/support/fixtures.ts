@@ -38,6 +38,11 @@ export async function advanceTime(durationMs: number) {
   await waitUntilIdle();
 }
 
+export async function launchOnNextDay(device: FakeDevice) {
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await device.launchApp();
+}
+
 /** Creates a server with one account, whose book holds the tips "Tip 1" to "Tip `tipCount`". */
 export function createServer({
   tipCount = 1,
