@@ -50,6 +50,20 @@ test('paywall without products', async ({page, account}) => {
   await captureScreen(page, 'paywall-loading');
 });
 
+test('paywall without a trial', async ({page, account}) => {
+  await openApp(page, account);
+  await page.getByRole('tab', {name: 'Settings'}).waitFor();
+  await page.evaluate(async () => {
+    const {billing} = window.previewServices;
+    const products = await billing.getProducts();
+    billing.getProducts = async () =>
+      products.map(product => ({...product, trialDays: null}));
+  });
+  await openPaywall(page);
+  await expect(page.getByRole('button', {name: 'Subscribe'})).toBeEnabled();
+  await captureScreen(page, 'paywall-no-trial');
+});
+
 test('purchase, consent and plan', async ({page, account}) => {
   await openApp(page, account);
   await openPaywall(page);
@@ -115,6 +129,7 @@ for (const [code, status] of Object.entries({
   generation_limit_reached: 429,
   no_new_candidates: 409,
   unknown_book: 422,
+  unreachable: 504,
 })) {
   test(`candidate tips error ${code}`, async ({page, createAccount}) => {
     await openApp(page, await createAccount({plan: 'pro'}));
@@ -135,4 +150,30 @@ test('candidate tips offline', async ({page, createAccount}) => {
   await setAirplaneMode(page, true);
   await page.getByRole('button', {name: 'Retry'}).click();
   await captureScreen(page, 'candidates-offline');
+});
+
+test('candidate tips after changes on another device', async ({
+  page,
+  createAccount,
+}) => {
+  const account = await createAccount({plan: 'pro'});
+  await openApp(page, account);
+  await failRequests(page, '/candidates');
+  await addBookWithSuggestions(page, 'The Art of War');
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+
+  await account.sendRequest('PATCH', '/me', {hasAiConsent: false});
+  await expect(page.getByText('AI features are off')).toBeVisible();
+  await captureScreen(page, 'candidates-consent-required');
+
+  await account.sendRequest('POST', '/dev/subscriptions/expire');
+  await expect(page.getByText('Suggestions need Pro')).toBeVisible();
+  await captureScreen(page, 'candidates-pro-required');
+
+  const {books} = await account.getLibrary();
+  await account.sendRequest('DELETE', `/books/${books[0].id}`);
+  await expect(
+    page.getByRole('button', {name: 'Back to Library'}),
+  ).toBeVisible();
+  await captureScreen(page, 'candidates-book-deleted');
 });

@@ -35,9 +35,10 @@ export function GenerationErrorView({
   const {icon, isRetryable} = ERROR_STATES[stateName];
 
   const handleRetry = (): void => {
-    onRetry();
     if (prerequisiteRoute) {
       navigation.navigate(prerequisiteRoute);
+    } else {
+      onRetry();
     }
   };
 

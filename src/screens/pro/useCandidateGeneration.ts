@@ -31,6 +31,11 @@ export function useCandidateGeneration(book: Book): CandidateGeneration {
     ? prerequisiteRoute && PREREQUISITE_ERROR_CODES[prerequisiteRoute]
     : 'offline';
 
+  // A missing prerequisite replaces an earlier failure, whose message would contradict the button.
+  if (generation?.status === 'failed' && prerequisiteRoute !== null) {
+    setGeneration(null);
+  }
+
   useEffect(() => {
     if (generation !== null || blockingErrorCode !== null) {
       return;
