@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {
+  createThemedStyles,
   typography,
-  useColors,
   type ColorName,
   type TextVariant,
 } from '../theme';
@@ -20,14 +20,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
 
   return (
     <Text
       {...textProps}
       style={[
         styles[variant],
-        {color: colors[color]},
+        colorStyles[color],
         isCentered && styles.centered,
         style,
       ]}
@@ -39,3 +39,9 @@ const styles = StyleSheet.create({
   ...typography,
   centered: {textAlign: 'center'},
 });
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useColors, type ColorName} from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -14,19 +14,17 @@ interface IconProps {
 }
 
 /** A decorative glyph. The enclosing control provides the accessible name. */
-export function Icon({
-  name,
-  size = 24,
-  color = 'textSecondary',
-}: IconProps): ReactNode {
-  const colors = useColors();
+export const Icon = memo(
+  ({name, size = 24, color = 'textSecondary'}: IconProps): ReactNode => {
+    const colors = useColors();
 
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-    />
-  );
-}
+    return (
+      <MaterialDesignIcons
+        aria-hidden
+        name={name}
+        size={size}
+        color={colors[color]}
+      />
+    );
+  },
+);

@@ -1,22 +1,18 @@
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {Text} from 'react-native';
 import {createThemedStyles} from '../theme';
 import {splitByMatches} from '../utils/searchText';
 import {AppText, type AppTextProps} from './AppText';
+import {SearchTermsContext} from './SearchTermsContext';
 
 interface MatchedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
-  /** Folded terms from `parseSearchTerms`. */
-  searchTerms?: readonly string[];
 }
 
 /** Text in which each occurrence of a search term is marked. */
-export function MatchedText({
-  text,
-  searchTerms = [],
-  ...textProps
-}: MatchedTextProps): ReactNode {
+export function MatchedText({text, ...textProps}: MatchedTextProps): ReactNode {
   const styles = useStyles();
+  const searchTerms = useContext(SearchTermsContext);
 
   if (searchTerms.length === 0) {
     return <AppText {...textProps}>{text}</AppText>;

@@ -10,6 +10,7 @@ import {sortBooks} from '../../utils/sortBooks';
 import {AppText} from '../AppText';
 import {ListRow} from '../ListRow';
 import {SearchField} from '../SearchField';
+import {SearchTermsContext} from '../SearchTermsContext';
 import {BookPickerRow} from './BookPickerRow';
 
 export interface BookPickerListProps {
@@ -32,7 +33,7 @@ export function BookPickerList({
   const searchTerms = parseSearchTerms(query);
 
   return (
-    <>
+    <SearchTermsContext value={searchTerms}>
       <SearchField
         label={t('library.bookPicker.search')}
         value={query}
@@ -54,7 +55,6 @@ export function BookPickerList({
           <BookPickerRow
             book={book}
             isSelected={book.id === selectedBookId}
-            searchTerms={searchTerms}
             onPress={() => onSelect(book.id)}
           />
         )}
@@ -66,7 +66,7 @@ export function BookPickerList({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
       />
-    </>
+    </SearchTermsContext>
   );
 }
 

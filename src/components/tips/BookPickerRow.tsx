@@ -10,14 +10,12 @@ import {Touchable} from '../Touchable';
 interface BookPickerRowProps {
   book: Book;
   isSelected: boolean;
-  searchTerms: readonly string[];
   onPress: () => void;
 }
 
 export function BookPickerRow({
   book,
   isSelected,
-  searchTerms,
   onPress,
 }: BookPickerRowProps): ReactNode {
   return (
@@ -33,7 +31,6 @@ export function BookPickerRow({
           numberOfLines={2}
           style={styles.text}
           text={book.title}
-          searchTerms={searchTerms}
         />
         {book.author !== null && (
           <MatchedText
@@ -42,7 +39,6 @@ export function BookPickerRow({
             numberOfLines={1}
             style={styles.text}
             text={book.author}
-            searchTerms={searchTerms}
           />
         )}
       </View>

@@ -10,14 +10,13 @@ import {TipMetadata} from './TipMetadata';
 interface TipCardProps extends TipWithBook {
   /** Uses the smaller type size of long lists. */
   isCompact?: boolean;
-  searchTerms?: readonly string[];
 }
 
 /** A tip with its book and actions. */
 export const TipCard = memo(
-  ({tip, book, isCompact = false, searchTerms}: TipCardProps): ReactNode => (
+  ({tip, book, isCompact = false}: TipCardProps): ReactNode => (
     <Card testID="tip-card" style={styles.card}>
-      <TipContent tip={tip} isCompact={isCompact} searchTerms={searchTerms} />
+      <TipContent tip={tip} isCompact={isCompact} />
       <TipMetadata tip={tip} />
       <TipCardFooter tip={tip} book={book} />
     </Card>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {TipWithBook} from '../../api/models';
 import {sizes, spacing} from '../../theme';
@@ -8,8 +8,7 @@ import {BookCover} from '../BookCover';
 import {Touchable} from '../Touchable';
 import {TipActions} from './TipActions';
 
-/** Memoized, because each search keystroke renders the card again. */
-export const TipCardFooter = memo(({tip, book}: TipWithBook): ReactNode => {
+export function TipCardFooter({tip, book}: TipWithBook): ReactNode {
   const navigation = useNavigation();
 
   return (
@@ -39,7 +38,7 @@ export const TipCardFooter = memo(({tip, book}: TipWithBook): ReactNode => {
       <TipActions tip={tip} book={book} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   footer: {flexDirection: 'row', alignItems: 'center'},

@@ -1,5 +1,5 @@
 import {useRecyclingState} from '@shopify/flash-list';
-import type {ComponentProps, ReactNode} from 'react';
+import {useContext, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Tip} from '../../api/models';
@@ -8,13 +8,13 @@ import {containsAllTerms, foldText} from '../../utils/searchText';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {MatchedText} from '../MatchedText';
+import {SearchTermsContext} from '../SearchTermsContext';
 import {Touchable} from '../Touchable';
 import {TipNote} from './TipNote';
 
 interface TipContentProps {
   tip: Tip;
   isCompact: boolean;
-  searchTerms?: readonly string[];
   /** If set, the text is a button with these props. */
   buttonProps?: ComponentProps<typeof Touchable>;
 }
@@ -28,11 +28,11 @@ function isPassageOpening({text, highlightText}: Tip): boolean {
 export function TipContent({
   tip,
   isCompact,
-  searchTerms = [],
   buttonProps,
 }: TipContentProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
+  const searchTerms = useContext(SearchTermsContext);
   const hasPassage = tip.highlightText !== null;
   const hasMatchInPassage =
     hasPassage && !containsAllTerms(foldText(tip.text), searchTerms);
@@ -48,7 +48,6 @@ export function TipContent({
       variant={isCompact ? 'tipCompact' : 'tip'}
       color={tip.isHidden ? 'textSecondary' : 'text'}
       text={text}
-      searchTerms={searchTerms}
     />
   );
 
@@ -61,11 +60,7 @@ export function TipContent({
       )}
       {passage !== null && passage !== text && (
         <View style={styles.passage}>
-          <MatchedText
-            variant="tipCompact"
-            text={passage}
-            searchTerms={searchTerms}
-          />
+          <MatchedText variant="tipCompact" text={passage} />
         </View>
       )}
       {hasPassage && (
@@ -83,9 +78,7 @@ export function TipContent({
           />
         </Touchable>
       )}
-      {tip.note !== null && (
-        <TipNote note={tip.note} searchTerms={searchTerms} />
-      )}
+      {tip.note !== null && <TipNote note={tip.note} />}
     </>
   );
 }

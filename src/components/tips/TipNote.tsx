@@ -7,10 +7,9 @@ import {MatchedText} from '../MatchedText';
 
 interface TipNoteProps {
   note: string;
-  searchTerms?: readonly string[];
 }
 
-export function TipNote({note, searchTerms}: TipNoteProps): ReactNode {
+export function TipNote({note}: TipNoteProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
 
@@ -19,7 +18,7 @@ export function TipNote({note, searchTerms}: TipNoteProps): ReactNode {
       <AppText variant="badge" color="textSecondary">
         {t('library.tip.note')}
       </AppText>
-      <MatchedText variant="secondary" text={note} searchTerms={searchTerms} />
+      <MatchedText variant="secondary" text={note} />
     </View>
   );
 }

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {translateError} from '../../api/translateError';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
-import {Notice} from '../../components/Notice';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import type {RootScreenProps} from '../../navigation/types';
@@ -23,6 +22,7 @@ import {
   type BookFormValues,
 } from './bookForm';
 import {BookProgressFields} from './BookProgressFields';
+import {SaveErrorNotice} from './SaveErrorNotice';
 
 export function BookEditorScreen({
   navigation,
@@ -45,7 +45,6 @@ export function BookEditorScreen({
   const {discardDialog, allowRemoval} = useUnsavedChangesGuard(
     formState.isDirty,
   );
-  const saveError = formState.errors.root?.message;
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -92,13 +91,7 @@ export function BookEditorScreen({
       gap={spacing.lg}
       footer={
         <>
-          {saveError !== undefined && (
-            <Notice
-              icon="alert-circle-outline"
-              tone="error"
-              message={saveError}
-            />
-          )}
+          <SaveErrorNotice control={control} />
           <Button
             label={t('library.bookEditor.save')}
             isLoading={formState.isSubmitting}

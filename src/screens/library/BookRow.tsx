@@ -14,11 +14,10 @@ interface BookRowProps {
   /** Adjacent rows form one card, whose corners belong to the first and last row. */
   isFirst: boolean;
   isLast: boolean;
-  searchTerms: readonly string[];
 }
 
 export const BookRow = memo(
-  ({book, isFirst, isLast, searchTerms}: BookRowProps): ReactNode => {
+  ({book, isFirst, isLast}: BookRowProps): ReactNode => {
     const styles = useStyles();
     const navigation = useNavigation();
 
@@ -41,7 +40,6 @@ export const BookRow = memo(
               numberOfLines={3}
               style={styles.text}
               text={book.title}
-              searchTerms={searchTerms}
             />
             {book.author !== null && (
               <MatchedText
@@ -50,7 +48,6 @@ export const BookRow = memo(
                 numberOfLines={1}
                 style={styles.text}
                 text={book.author}
-                searchTerms={searchTerms}
               />
             )}
             <BookRowMetadata book={book} />

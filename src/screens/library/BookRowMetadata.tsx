@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Book} from '../../api/models';
@@ -13,27 +13,22 @@ interface BookRowMetadataProps {
   book: Book;
 }
 
-/** Memoized, because each search keystroke renders the row again. */
-export const BookRowMetadata = memo(
-  ({book}: BookRowMetadataProps): ReactNode => {
-    const {t} = useTranslation();
-    const tipCount = useAppSelector(state =>
-      selectBookTipCount(state, book.id),
-    );
+export function BookRowMetadata({book}: BookRowMetadataProps): ReactNode {
+  const {t} = useTranslation();
+  const tipCount = useAppSelector(state => selectBookTipCount(state, book.id));
 
-    return (
-      <View style={styles.row}>
-        <BookStatusBadge status={book.status} />
-        {book.isPaused && (
-          <Badge icon="pause" tone="accent" label={t('library.paused')} />
-        )}
-        <AppText variant="caption" color="textSecondary">
-          {t('library.tipCount', {count: tipCount})}
-        </AppText>
-      </View>
-    );
-  },
-);
+  return (
+    <View style={styles.row}>
+      <BookStatusBadge status={book.status} />
+      {book.isPaused && (
+        <Badge icon="pause" tone="accent" label={t('library.paused')} />
+      )}
+      <AppText variant="caption" color="textSecondary">
+        {t('library.tipCount', {count: tipCount})}
+      </AppText>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {BookStatus} from '../../api/models';
 import {Badge} from '../../components/Badge';
@@ -7,13 +7,15 @@ interface BookStatusBadgeProps {
   status: BookStatus;
 }
 
-export function BookStatusBadge({status}: BookStatusBadgeProps): ReactNode {
-  const {t} = useTranslation();
+export const BookStatusBadge = memo(
+  ({status}: BookStatusBadgeProps): ReactNode => {
+    const {t} = useTranslation();
 
-  return (
-    <Badge
-      label={t(`library.status.${status}`)}
-      tone={status === 'reading' ? 'primary' : 'neutral'}
-    />
-  );
-}
+    return (
+      <Badge
+        label={t(`library.status.${status}`)}
+        tone={status === 'reading' ? 'primary' : 'neutral'}
+      />
+    );
+  },
+);

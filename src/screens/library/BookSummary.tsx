@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Book} from '../../api/models';
@@ -19,7 +19,7 @@ interface BookSummaryProps {
   book: Book;
 }
 
-export function BookSummary({book}: BookSummaryProps): ReactNode {
+export const BookSummary = memo(({book}: BookSummaryProps): ReactNode => {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -80,7 +80,7 @@ export function BookSummary({book}: BookSummaryProps): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   summary: {

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {AppText} from '../../components/AppText';
@@ -20,45 +20,44 @@ interface LibraryHeaderProps {
   onQueryChange: (query: string) => void;
 }
 
-export function LibraryHeader({
-  query,
-  onQueryChange,
-}: LibraryHeaderProps): ReactNode {
-  const {t} = useTranslation();
-  const store = useStore<RootState>();
-  const bookCount = useAppSelector(state => selectBooks(state).length);
-  const tipCount = useAppSelector(selectTipCount);
-  const hasBooks = bookCount > 0;
-  const summary = t('library.summary', {
-    books: t('library.bookCount', {count: bookCount}),
-    tips: t('library.tipCount', {count: tipCount}),
-  });
+export const LibraryHeader = memo(
+  ({query, onQueryChange}: LibraryHeaderProps): ReactNode => {
+    const {t} = useTranslation();
+    const store = useStore<RootState>();
+    const bookCount = useAppSelector(state => selectBooks(state).length);
+    const tipCount = useAppSelector(selectTipCount);
+    const hasBooks = bookCount > 0;
+    const summary = t('library.summary', {
+      books: t('library.bookCount', {count: bookCount}),
+      tips: t('library.tipCount', {count: tipCount}),
+    });
 
-  return (
-    <>
-      <GradientHeader
-        title={t('library.title')}
-        trailing={
-          hasBooks && (
-            <AppText
-              testID="library-summary"
-              variant="caption"
-              color="onHeader">
-              {summary}
-            </AppText>
-          )
-        }>
-        {hasBooks && (
-          <SearchField
-            label={t('library.search.label')}
-            value={query}
-            onChangeText={onQueryChange}
-            onFocus={() => indexTips(selectTips(store.getState()))}
-          />
-        )}
-      </GradientHeader>
-      <OfflineBanner />
-      <PullProgressBanner />
-    </>
-  );
-}
+    return (
+      <>
+        <GradientHeader
+          title={t('library.title')}
+          trailing={
+            hasBooks && (
+              <AppText
+                testID="library-summary"
+                variant="caption"
+                color="onHeader">
+                {summary}
+              </AppText>
+            )
+          }>
+          {hasBooks && (
+            <SearchField
+              label={t('library.search.label')}
+              value={query}
+              onChangeText={onQueryChange}
+              onFocus={() => indexTips(selectTips(store.getState()))}
+            />
+          )}
+        </GradientHeader>
+        <OfflineBanner />
+        <PullProgressBanner />
+      </>
+    );
+  },
+);

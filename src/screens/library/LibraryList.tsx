@@ -15,6 +15,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
+import {SearchTermsContext} from '../../components/SearchTermsContext';
 import {SectionHeader} from '../../components/SectionHeader';
 import {SyncRefreshControl} from '../../components/SyncRefreshControl';
 import {useAppSelector} from '../../store/hooks';
@@ -28,8 +29,8 @@ import {NoMatchesView} from './NoMatchesView';
 import {TipListItem} from './TipListItem';
 import {useLibraryItems} from './useLibraryItems';
 
-/** Each keystroke renders every mounted row, so few are kept outside the viewport. */
-const SEARCH_DRAW_DISTANCE = 100;
+/** A search keystroke can replace every mounted row, so few are kept outside the viewport. */
+const DRAW_DISTANCE = 100;
 
 interface LibraryListProps {
   query: string;
@@ -66,48 +67,49 @@ export const LibraryList = memo(
               book={item.book}
               isFirst={item.isFirst}
               isLast={item.isLast}
-              searchTerms={searchTerms}
             />
           );
         case 'tip':
-          return <TipListItem tip={item.tip} searchTerms={searchTerms} />;
+          return <TipListItem tip={item.tip} />;
       }
     };
 
     return (
-      <FlashList
-        // Recycled rows keep their old focus order, so a new sort remounts the list.
-        key={sort}
-        ref={listRef}
-        testID="library-list"
-        data={items}
-        keyExtractor={item => item.key}
-        getItemType={item => item.type}
-        renderItem={renderItem}
-        drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : undefined}
-        ListHeaderComponent={
-          <LibraryFilters
-            isSearching={isSearching}
-            statusFilter={statusFilter}
-            onStatusFilterChange={setStatusFilter}
-          />
-        }
-        ListEmptyComponent={
-          <View style={styles.emptyState}>
-            <NoMatchesView
+      <SearchTermsContext value={searchTerms}>
+        <FlashList
+          // Recycled rows keep their old focus order, so a new sort remounts the list.
+          key={sort}
+          ref={listRef}
+          testID="library-list"
+          data={items}
+          keyExtractor={item => item.key}
+          getItemType={item => item.type}
+          renderItem={renderItem}
+          drawDistance={DRAW_DISTANCE}
+          ListHeaderComponent={
+            <LibraryFilters
               isSearching={isSearching}
               statusFilter={statusFilter}
-              onClearSearch={() => onQueryChange('')}
-              onClearFilter={() => setStatusFilter('all')}
+              onStatusFilterChange={setStatusFilter}
             />
-          </View>
-        }
-        refreshControl={<SyncRefreshControl />}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={styles.content}
-      />
+          }
+          ListEmptyComponent={
+            <View style={styles.emptyState}>
+              <NoMatchesView
+                isSearching={isSearching}
+                statusFilter={statusFilter}
+                onClearSearch={() => onQueryChange('')}
+                onClearFilter={() => setStatusFilter('all')}
+              />
+            </View>
+          }
+          refreshControl={<SyncRefreshControl />}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          maintainVisibleContentPosition={{disabled: true}}
+          contentContainerStyle={styles.content}
+        />
+      </SearchTermsContext>
     );
   },
 );

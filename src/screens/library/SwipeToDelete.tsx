@@ -1,16 +1,15 @@
-import {useRecyclingState} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {createThemedStyles, radii, spacing} from '../../theme';
+import {useSwipeGesture} from './useSwipeGesture';
 
-const ACTION_WIDTH = 88;
+const BUTTON_WIDTH = 80;
 
 interface SwipeToDeleteProps {
   /** The row closes when a list recycles it for another id. */
@@ -19,6 +18,7 @@ interface SwipeToDeleteProps {
   renderRow: (isRevealed: boolean) => ReactNode;
 }
 
+/** Gesture Handler's `Swipeable` mounts six animated views and two gestures for each row. */
 export function SwipeToDelete({
   itemId,
   onDelete,
@@ -26,15 +26,17 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {width} = useWindowDimensions();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
+  const {gesture, offset, isRevealed, closeRow} = useSwipeGesture(
+    itemId,
+    BUTTON_WIDTH + spacing.sm,
+  );
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: offset.get()}],
+  }));
 
-  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
-
-  // A covered button would still receive screen reader focus, so it mounts with the swipe.
-  const renderRightActions = (): ReactNode => (
-    <View style={styles.action}>
+  return (
+    <View>
+      {/* A covered button would still receive screen reader focus, so it mounts with the swipe. */}
       {isRevealed && (
         <Touchable onPress={onDelete} style={styles.button}>
           <Icon name="trash-can-outline" color="onError" />
@@ -46,29 +48,30 @@ export function SwipeToDelete({
           </AppText>
         </Touchable>
       )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={animatedStyle}>
+          {renderRow(isRevealed)}
+          {isRevealed && (
+            <Pressable
+              role="button"
+              aria-label={t('common.cancel')}
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
     </View>
-  );
-
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      // A closed row leaves rightward drags to the swipe-back gesture of iOS.
-      dragOffsetFromLeft={isRevealed ? undefined : width}
-      overshootFriction={8}
-      renderRightActions={renderRightActions}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
-      containerStyle={styles.container}>
-      {renderRow(isRevealed)}
-    </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: {overflow: 'visible'},
-  action: {width: ACTION_WIDTH, paddingLeft: spacing.sm},
   button: {
-    flex: 1,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: BUTTON_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

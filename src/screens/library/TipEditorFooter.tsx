@@ -2,12 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Notice} from '../../components/Notice';
 import {spacing} from '../../theme';
 
 interface TipEditorFooterProps {
   isNewTip: boolean;
-  saveError: string | undefined;
   onSave: () => void;
   onSaveAndAddAnother: () => void;
   onDelete: () => void;
@@ -15,7 +13,6 @@ interface TipEditorFooterProps {
 
 export function TipEditorFooter({
   isNewTip,
-  saveError,
   onSave,
   onSaveAndAddAnother,
   onDelete,
@@ -23,34 +20,29 @@ export function TipEditorFooter({
   const {t} = useTranslation();
 
   return (
-    <>
-      {saveError !== undefined && (
-        <Notice icon="alert-circle-outline" tone="error" message={saveError} />
-      )}
-      <View style={styles.row}>
-        {isNewTip ? (
-          <Button
-            variant="secondary"
-            label={t('library.tipEditor.saveAndAddAnother')}
-            onPress={onSaveAndAddAnother}
-            style={styles.secondaryButton}
-          />
-        ) : (
-          <Button
-            variant="destructiveText"
-            icon="trash-can-outline"
-            label={t('library.tip.delete')}
-            onPress={onDelete}
-            style={styles.secondaryButton}
-          />
-        )}
+    <View style={styles.row}>
+      {isNewTip ? (
         <Button
-          label={t('common.save')}
-          onPress={onSave}
-          style={styles.primaryButton}
+          variant="secondary"
+          label={t('library.tipEditor.saveAndAddAnother')}
+          onPress={onSaveAndAddAnother}
+          style={styles.secondaryButton}
         />
-      </View>
-    </>
+      ) : (
+        <Button
+          variant="destructiveText"
+          icon="trash-can-outline"
+          label={t('library.tip.delete')}
+          onPress={onDelete}
+          style={styles.secondaryButton}
+        />
+      )}
+      <Button
+        label={t('common.save')}
+        onPress={onSave}
+        style={styles.primaryButton}
+      />
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useLayoutEffect, useState, type ReactNode} from 'react';
+import {useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {translateError} from '../../api/translateError';
@@ -12,6 +12,7 @@ import {selectTip} from '../../store/library/selectors';
 import {addBook, addTip, discardTip, editTip} from '../../store/library/thunks';
 import {showSnackbar} from '../../store/snackbar/slice';
 import {ImportedSourceCard} from './ImportedSourceCard';
+import {SaveErrorNotice} from './SaveErrorNotice';
 import {TipBookField} from './TipBookField';
 import {TipEditorFooter} from './TipEditorFooter';
 import {
@@ -42,18 +43,11 @@ export function TipEditorScreen({
     tip?.bookId ?? routeBookId,
   );
   const [savedText, setSavedText] = useState(tip?.text ?? '');
-  const {
-    control,
-    formState,
-    handleSubmit,
-    reset,
-    setError,
-    setFocus,
-    setValue,
-  } = useForm<TipFormValues>({
-    defaultValues: {newBookTitle: '', text: tip?.text ?? sharedText},
-    resolver: zodResolver(book ? tipFormSchema : tipWithNewBookFormSchema),
-  });
+  const {control, handleSubmit, reset, setError, setFocus, setValue} =
+    useForm<TipFormValues>({
+      defaultValues: {newBookTitle: '', text: tip?.text ?? sharedText},
+      resolver: zodResolver(book ? tipFormSchema : tipWithNewBookFormSchema),
+    });
   // Unlike `isDirty`, this counts untouched text from a link as unsaved.
   const hasUnsavedChanges = useWatch({
     control,
@@ -62,6 +56,8 @@ export function TipEditorScreen({
   });
   const {discardDialog, allowRemoval} =
     useUnsavedChangesGuard(hasUnsavedChanges);
+  // Reading `formState` here would render the whole editor twice during a save.
+  const isSubmitting = useRef(false);
   const isTipDeleted = isNewTip && savedText !== '';
 
   useLayoutEffect(() => {
@@ -98,11 +94,12 @@ export function TipEditorScreen({
     }
   };
 
-  const submitForm = (onSaved: () => void): void => {
-    if (formState.isSubmitting) {
+  const submitForm = async (onSaved: () => void): Promise<void> => {
+    if (isSubmitting.current) {
       return;
     }
-    handleSubmit(async values => {
+    isSubmitting.current = true;
+    await handleSubmit(async values => {
       try {
         await saveTip(values);
         onSaved();
@@ -111,6 +108,7 @@ export function TipEditorScreen({
         setError('root', {message: translateError(error)});
       }
     })();
+    isSubmitting.current = false;
   };
 
   const closeEditor = (): void => {
@@ -139,13 +137,15 @@ export function TipEditorScreen({
   return (
     <ScrollScreen
       footer={
-        <TipEditorFooter
-          isNewTip={isNewTip}
-          saveError={formState.errors.root?.message}
-          onSave={() => submitForm(closeEditor)}
-          onSaveAndAddAnother={() => submitForm(startNextTip)}
-          onDelete={handleDelete}
-        />
+        <>
+          <SaveErrorNotice control={control} />
+          <TipEditorFooter
+            isNewTip={isNewTip}
+            onSave={() => submitForm(closeEditor)}
+            onSaveAndAddAnother={() => submitForm(startNextTip)}
+            onDelete={handleDelete}
+          />
+        </>
       }>
       {(isBookDeleted || isTipDeleted) && (
         <Notice

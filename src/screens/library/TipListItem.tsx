@@ -8,11 +8,10 @@ import {spacing} from '../../theme';
 
 interface TipListItemProps {
   tip: Tip;
-  searchTerms?: readonly string[];
 }
 
 /** A row of a list that holds tips of several books. */
-export function TipListItem({tip, searchTerms}: TipListItemProps): ReactNode {
+export function TipListItem({tip}: TipListItemProps): ReactNode {
   const book = useAppSelector(state => selectBook(state, tip.bookId));
 
   // A paged pull can deliver a tip before its book.
@@ -22,7 +21,7 @@ export function TipListItem({tip, searchTerms}: TipListItemProps): ReactNode {
 
   return (
     <View style={styles.item}>
-      <TipCard tip={tip} book={book} isCompact searchTerms={searchTerms} />
+      <TipCard tip={tip} book={book} isCompact />
     </View>
   );
 }
