@@ -9,6 +9,8 @@ MAX_CANDIDATE_COUNT = 20
 INSIGHT_COUNT = 4
 MAX_INSIGHT_TITLE_LENGTH = 80
 MAX_INSIGHT_BODY_LENGTH = 600
+# Replaces personal data in the arguments. The prompts explain it to the model.
+REDACTION_PLACEHOLDER = "[removed]"
 
 
 @dataclass(frozen=True)

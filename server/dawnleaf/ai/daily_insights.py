@@ -20,7 +20,7 @@ from dawnleaf.users.queries import lock_user
 
 MIN_TIP_COUNT = 3
 
-# Built once and without ORM entities, because every `GET /today` runs it.
+# Built once and without ORM entities, because `GET /today` runs it until the insights are ready.
 INSIGHTS_QUERY = (
     select(Insight.__table__)
     .where(
