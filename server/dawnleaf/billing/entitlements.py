@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.orm import Session
 
 from dawnleaf.billing.models import Entitlement, Purchase
@@ -19,10 +19,14 @@ FREE_ENTITLEMENT = EntitlementRead(
     will_renew=False,
 )
 
+# A condition for statements that are built once, and executed with `user_id` and `now`.
+IS_PRO_USER = exists().where(
+    Entitlement.user_id == bindparam("user_id"), Entitlement.expires_at > bindparam("now")
+)
+
 
 def is_pro(session: Session, user_id: UUID, now: datetime) -> bool:
-    has_entitlement = exists().where(Entitlement.user_id == user_id, Entitlement.expires_at > now)
-    return session.execute(select(has_entitlement)).scalar_one()
+    return session.execute(select(IS_PRO_USER), {"user_id": user_id, "now": now}).scalar_one()
 
 
 def read_entitlement(session: Session, user_id: UUID, now: datetime) -> EntitlementRead:

@@ -6,11 +6,11 @@ the statement is built once.
 
 from typing import Any
 
-from sqlalchemy import Integer, ScalarSelect, bindparam, exists, func, literal_column, select, true
+from sqlalchemy import Integer, ScalarSelect, bindparam, func, literal_column, select, true
 from sqlalchemy.orm import aliased
 
 from dawnleaf.ai.models import GenerationStatus, Insight
-from dawnleaf.billing.models import Entitlement
+from dawnleaf.billing.entitlements import IS_PRO_USER
 from dawnleaf.daily_selections.models import DailySelection
 from dawnleaf.library.models import Book, Tip
 from dawnleaf.users.models import User
@@ -61,9 +61,7 @@ def _select_ready_insights_as_json() -> ScalarSelect[Any]:
 TODAY_QUERY = (
     select(
         User.timezone,
-        exists()
-        .where(Entitlement.user_id == User.id, Entitlement.expires_at > bindparam("now"))
-        .label("is_pro"),
+        IS_PRO_USER.label("is_pro"),
         LatestSelection.date,
         LatestSelection.completed_at,
         LatestSelection.upcoming_tip_ids,

@@ -11,7 +11,7 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from dawnleaf.ai.models import GenerationStatus, Insight
-from dawnleaf.billing.entitlements import is_pro
+from dawnleaf.billing.entitlements import IS_PRO_USER
 from dawnleaf.daily_selections.service import get_or_create_selection
 from dawnleaf.library.models import IS_ACTIVE_TIP, Book, Tip
 from dawnleaf.push.gateway import (
@@ -19,11 +19,13 @@ from dawnleaf.push.gateway import (
     PushGateway,
     PushPayload,
     PushToken,
+    TransientPushError,
     UnregisteredTokenError,
 )
 from dawnleaf.scheduler.timing import compute_next_run_at
 from dawnleaf.timezones import get_local_date
 from dawnleaf.users.models import Device, PushEnvironment, User
+from dawnleaf.users.queries import lock_user
 
 logger = logging.getLogger(__name__)
 
@@ -37,6 +39,7 @@ FIRST_INSIGHT_TITLE_QUERY = select(Insight.title).filter_by(
 RECIPIENTS_QUERY = select(Device.__table__, FIRST_INSIGHT_TITLE_QUERY.label("insight_title")).where(
     Device.user_id == bindparam("user_id"),
     Device.push_token.is_not(None),
+    IS_PRO_USER,
     select(Tip).join(Book).where(Tip.user_id == bindparam("user_id"), IS_ACTIVE_TIP).exists(),
 )
 
@@ -60,7 +63,7 @@ def build_daily_push(
 ) -> DailyPush | None:
     """Return the push for `device_ids` (default: all devices), or None if nothing is to be sent."""
     local_date = get_local_date(now, locked_user.timezone)
-    parameters = {"user_id": locked_user.id, "date": local_date}
+    parameters = {"user_id": locked_user.id, "date": local_date, "now": now}
     recipients = session.execute(RECIPIENTS_QUERY, parameters).all()
     tokens_by_device_id = {
         recipient.device_id: PushToken(
@@ -71,7 +74,7 @@ def build_daily_push(
         for recipient in recipients
         if device_ids is None or recipient.device_id in device_ids
     }
-    if not tokens_by_device_id or not is_pro(session, locked_user.id, now):
+    if not tokens_by_device_id:
         return None
 
     if insight_title := recipients[0].insight_title:
@@ -97,6 +100,10 @@ def send_daily_push(gateway: PushGateway, push: DailyPush) -> dict[str, PushErro
         except PushError as error:
             logger.warning("Push to a device of user %s failed: %s", push.user_id, error)
             errors_by_device_id[device_id] = error
+        except Exception as error:
+            # If this ended the task, every lease expiry would push to the other devices again.
+            logger.exception("Push to a device of user %s failed unexpectedly", push.user_id)
+            errors_by_device_id[device_id] = TransientPushError(type(error).__name__)
     return errors_by_device_id
 
 
@@ -106,6 +113,8 @@ def remove_unregistered_tokens(
     """Remove each dead token, unless its device has registered it again in the meantime."""
     for device_id, error in errors_by_device_id.items():
         if isinstance(error, UnregisteredTokenError):
+            # Other transactions lock the user first, so any other order could deadlock.
+            lock_user(session, push.user_id)
             session.execute(
                 update(Device)
                 .where(Device.push_token == push.tokens_by_device_id[device_id].value)

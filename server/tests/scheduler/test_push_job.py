@@ -167,6 +167,14 @@ def test_retry_skips_the_device_that_has_the_push(services, session, user, devic
     assert retried_token == failed_token
 
 
+def test_unexpected_gateway_error_is_retried_only_once(services, device):
+    services.push_gateway.send_notification.side_effect = RuntimeError
+
+    run_scheduler_until(services, END_OF_DAY)
+
+    assert len(list_attempted_tokens(services)) == 2
+
+
 def test_failed_send_is_logged_without_the_token(services, device, caplog):
     services.push_gateway.send_notification.side_effect = PushError("HTTP 400")
 

@@ -1,7 +1,9 @@
 from datetime import datetime, timedelta
+from unittest.mock import DEFAULT
 
 import pytest
 
+from dawnleaf.push.gateway import TransientPushError
 from dawnleaf.scheduler.jobs import ensure_jobs
 from tests.factories import create_device
 from tests.scheduler.support import (
@@ -103,6 +105,28 @@ def test_timezone_change_gives_one_push_per_local_date(
     run_scheduler_until(services, parse_local_time("2027-01-10 23:00", timezone_name))
 
     assert list_send_times(services) == list(map(datetime.fromisoformat, expected_times))
+
+
+def test_timezone_change_during_a_send_moves_the_next_push(services, client, device):
+    def report_tokyo_timezone(token, payload):
+        report_timezone(client, device, "Asia/Tokyo")
+        return DEFAULT
+
+    services.push_gateway.send_notification.side_effect = report_tokyo_timezone
+
+    run_scheduler_until(services, parse_local_time("2027-01-10 12:00"))
+
+    assert list_send_times(services)[1:] == [parse_local_time("2027-01-10 07:00", "Asia/Tokyo")]
+
+
+def test_retry_is_dropped_after_hours_of_downtime(services, clock, device):
+    services.push_gateway.send_notification.side_effect = [TransientPushError("HTTP 503"), DEFAULT]
+    run_scheduler_until(services, parse_local_time("2027-01-09 07:00"))
+    clock.set_now(parse_local_time("2027-01-09 23:00"))
+
+    run_scheduler(services)
+
+    assert list_send_times(services) == []
 
 
 def test_subscription_and_consent_after_seven_cause_no_push(
