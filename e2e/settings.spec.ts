@@ -46,6 +46,16 @@ test('an edited profile is stored on the server', async ({page, account}) => {
   });
 });
 
+test('a double tap on Discard closes the edited profile', async ({page}) => {
+  await page.getByRole('button', {name: 'Edit profile'}).click();
+  await page.getByRole('textbox', {name: 'Occupation'}).fill('Nurse');
+  await page.getByRole('link', {name: 'back'}).click();
+
+  await page.getByRole('button', {name: 'Discard'}).dblclick({delay: 20});
+
+  await expect(page.getByRole('heading', {name: 'Settings'})).toBeVisible();
+});
+
 test('a deleted account can no longer sign in', async ({page, account}) => {
   await page.getByRole('button', {name: 'Delete account'}).click();
   await page.getByRole('button', {name: 'Delete my account'}).click();

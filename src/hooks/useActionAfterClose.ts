@@ -12,7 +12,8 @@ export function useActionAfterClose(onClose: () => void): ActionAfterClose {
   const pendingAction = useRef<(() => void) | null>(null);
 
   const closeThenRun = (action: () => void): void => {
-    pendingAction.current = action;
+    // A second tap during the closing animation must not replace the first action.
+    pendingAction.current ??= action;
     onClose();
   };
 
