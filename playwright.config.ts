@@ -6,6 +6,7 @@ import {
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './e2e/support/addresses';
+import {TIME_ZONE} from './e2e/support/timeZone';
 import {
   getApiCommand,
   getWorkerCommand,
@@ -58,6 +59,7 @@ export default defineConfig({
     launchOptions: {executablePath: findChromium()},
     locale: 'en-GB',
     screenshot: 'only-on-failure',
+    timezoneId: TIME_ZONE,
     viewport: {width: 390, height: 844},
   },
   projects: [

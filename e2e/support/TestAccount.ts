@@ -3,8 +3,13 @@ import type {APIRequestContext} from '@playwright/test';
 import type {Book, Profile, Tip} from '../../src/api/models';
 import type {Tokens} from '../../src/services/TokenStore';
 import {API_URL} from './addresses';
+import {TIME_ZONE} from './timeZone';
 
-const DEFAULT_PROFILE = {name: 'Reader', dateOfBirth: '1990-04-12'};
+const DEFAULT_PROFILE = {
+  name: 'Reader',
+  dateOfBirth: '1990-04-12',
+  timezone: TIME_ZONE,
+};
 
 export interface AccountOptions {
   plan?: 'free' | 'trial' | 'pro';
