@@ -7,7 +7,12 @@ import {
   setAirplaneMode,
   test,
 } from './support';
-import {completePastDays, getToday, waitForTipTexts} from './support/today';
+import {
+  completePastDays,
+  getToday,
+  waitForSync,
+  waitForTipTexts,
+} from './support/today';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -47,9 +52,7 @@ test('an app left open offline shows fresh tips after midnight', async ({
   await page.clock.install();
   await openApp(page, account);
   const previousTexts = await waitForTipTexts(page, 5);
-  await openTab(page, 'Library');
-  await expect(page.getByText('1 book · 12 tips')).toBeVisible();
-  await openTab(page, 'Today');
+  await waitForSync(page);
   await setAirplaneMode(page, true);
 
   await page.clock.fastForward(DAY_MS);
@@ -62,6 +65,26 @@ test('an app left open offline shows fresh tips after midnight', async ({
     .toBe(10);
 });
 
+test('the greeting changes at midnight', async ({page, account}) => {
+  await page.clock.install({time: Date.now() + DAY_MS / 2});
+  await openApp(page, account);
+  await page.getByText('Good evening').waitFor();
+
+  await page.clock.fastForward(DAY_MS / 2);
+
+  await expect(page.getByText('Good morning')).toBeVisible();
+});
+
+test('the Today tab scrolls Today to the top', async ({page, account}) => {
+  await account.addBook(createBookWithTips(5));
+  await openApp(page, account);
+  await getButton(page, 'See Pro').scrollIntoViewIfNeeded();
+
+  await openTab(page, 'Today');
+
+  await expect(getButton(page, 'History')).toBeInViewport();
+});
+
 test('History shows the tips of a past day offline', async ({
   page,
   account,
@@ -70,9 +93,7 @@ test('History shows the tips of a past day offline', async ({
   await completePastDays(account, [28, 29, 30, 31]);
   await account.addBook({title: 'Meditations', tips: ['Saved today.']});
   await openApp(page, account);
-  await openTab(page, 'Settings');
-  await expect(page.getByText('Up to date')).toBeVisible();
-  await openTab(page, 'Today');
+  await waitForSync(page);
   await setAirplaneMode(page, true);
 
   await getButton(page, 'History').click();

@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import dayjs from 'dayjs';
 import type {Today} from '../../src/api/models';
+import {openTab} from './device';
 import type {TestAccount} from './TestAccount';
 
 export function getToday(account: TestAccount): Promise<Today> {
@@ -33,4 +34,11 @@ export async function waitForTipTexts(
   const tipTexts = page.getByTestId('tip-text').filter({visible: true});
   await expect(tipTexts).toHaveCount(tipCount);
   return tipTexts.allTextContents();
+}
+
+/** Waits on Settings until the first sync has ended, then returns to Today. */
+export async function waitForSync(page: Page) {
+  await openTab(page, 'Settings');
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await openTab(page, 'Today');
 }

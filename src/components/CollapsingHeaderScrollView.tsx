@@ -1,7 +1,9 @@
-import {useState, type ReactNode} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, useState, type ReactNode} from 'react';
 import {
   ScrollView,
   View,
+  type ScrollViewInstance,
   type ScrollViewProps,
   type ViewProps,
 } from 'react-native';
@@ -31,6 +33,8 @@ export function CollapsingHeaderScrollView({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  useScrollToTop(scrollViewRef);
 
   const handleScroll = (offset: number): void => {
     setIsScrolled(offset > spacing.lg);
@@ -41,6 +45,7 @@ export function CollapsingHeaderScrollView({
     <>
       <View style={styles.overscrollBackground} />
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         scrollEventThrottle={16}

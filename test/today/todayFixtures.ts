@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type {FakeAccount} from '../support/api/FakeAccount';
 
-export function getPastDate(account: FakeAccount, dayOffset: number) {
+function getPastDate(account: FakeAccount, dayOffset: number) {
   return dayjs(account.getLocalDate())
     .subtract(dayOffset, 'day')
     .format('YYYY-MM-DD');

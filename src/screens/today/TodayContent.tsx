@@ -1,10 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
-import {StateView} from '../../components/StateView';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsSyncing} from '../../store/sync/selectors';
-import {syncNow} from '../../store/sync/thunks';
+import {useAppSelector} from '../../store/hooks';
 import {
   selectInsightStatus,
   selectTodayStatus,
@@ -16,33 +11,18 @@ import {EmptyToday} from './EmptyToday';
 import {InsightsByStatus} from './InsightsByStatus';
 import {InsightSection} from './InsightSection';
 import {TipCardSkeletons} from './TipCardSkeletons';
+import {TodayError} from './TodayError';
 
 export function TodayContent(): ReactNode {
-  const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const status = useAppSelector(selectTodayStatus);
   const tips = useAppSelector(selectTodayTips);
   const insightStatus = useAppSelector(selectInsightStatus);
-  const isRetrying = useAppSelector(
-    state => status === 'error' && selectIsSyncing(state),
-  );
 
   if (status === 'loading') {
     return <TipCardSkeletons />;
   }
   if (status === 'error') {
-    return (
-      <StateView
-        icon="cloud-off-outline"
-        title={t('today.error.title')}
-        message={t('today.error.message')}>
-        <Button
-          label={t('common.retry')}
-          isLoading={isRetrying}
-          onPress={() => dispatch(syncNow())}
-        />
-      </StateView>
-    );
+    return <TodayError />;
   }
   if (tips.length === 0) {
     return <EmptyToday />;

@@ -28,6 +28,7 @@ export function TodayHeader(): ReactNode {
           <AppText
             variant="captionStrong"
             color="onHeaderSecondary"
+            maxFontSizeMultiplier={1.4}
             style={styles.date}>
             {formatDate(localDate, 'weekday')}
           </AppText>

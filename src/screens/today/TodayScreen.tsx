@@ -7,6 +7,8 @@ import {CollapsingHeaderScrollView} from '../../components/CollapsingHeaderScrol
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import {SyncRefreshControl} from '../../components/SyncRefreshControl';
+import {selectLocalDate} from '../../store/device/selectors';
+import {useAppSelector} from '../../store/hooks';
 import {sizes, spacing, useColors} from '../../theme';
 import {TodayContent} from './TodayContent';
 import {TodayHeader} from './TodayHeader';
@@ -15,10 +17,13 @@ export function TodayScreen(): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
   const {top} = useSafeAreaInsets();
+  const localDate = useAppSelector(selectLocalDate);
 
   return (
     <Screen>
       <CollapsingHeaderScrollView
+        // A new date resets the scroll position and the greeting.
+        key={localDate}
         refreshControl={
           <SyncRefreshControl
             tintColor={colors.onHeader}
@@ -34,7 +39,10 @@ export function TodayScreen(): ReactNode {
         collapsedHeader={
           <View aria-hidden>
             <View style={styles.titleBar}>
-              <AppText variant="sectionTitle" color="onHeader">
+              <AppText
+                variant="sectionTitle"
+                color="onHeader"
+                maxFontSizeMultiplier={1.3}>
                 {t('common.routes.Today')}
               </AppText>
             </View>
