@@ -22,3 +22,11 @@ test('airplane mode fails API requests', async ({page}) => {
     'Failed to fetch',
   );
 });
+
+test('a phone-sized window shows the app without the panel', async ({page}) => {
+  await page.setViewportSize({width: 390, height: 844});
+
+  await page.reload({waitUntil: 'commit'});
+
+  await expect(page.getByRole('textbox', {name: 'E-mail'})).toBeVisible();
+});

@@ -12,6 +12,7 @@ body {
 
 .preview {
   display: flex;
+  flex-wrap: wrap;
   align-items: flex-start;
   justify-content: center;
   gap: 40px;
@@ -27,8 +28,8 @@ iframe {
 }
 
 .panel {
-  flex: 0 1 600px;
-  min-width: 0;
+  flex: 1 1 280px;
+  max-width: 600px;
 }
 
 h1 {
