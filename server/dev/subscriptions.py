@@ -1,6 +1,6 @@
 """Starts and ends subscriptions on the fake billing platform."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -21,19 +21,23 @@ TRIAL_PERIOD = timedelta(days=7)
 YEARLY_PERIOD = timedelta(days=365)
 
 
-def grant_subscription(
-    services: Services, user_id: UUID, *, in_trial: bool = False
-) -> EntitlementRead:
+def build_receipt_submission(user_id: UUID, *, now: datetime, in_trial: bool) -> ReceiptSubmission:
     receipt = FakeReceipt(
         transaction_id=uuid4(),
         product_id=YEARLY_PRODUCT_ID,
         user_id=user_id,
-        expires_at=services.clock.get_now() + (TRIAL_PERIOD if in_trial else YEARLY_PERIOD),
+        expires_at=now + (TRIAL_PERIOD if in_trial else YEARLY_PERIOD),
         in_trial=in_trial,
     )
-    submission = ReceiptSubmission(
+    return ReceiptSubmission(
         billing_platform=BillingPlatform.APP_STORE, receipt=receipt.model_dump_json()
     )
+
+
+def grant_subscription(
+    services: Services, user_id: UUID, *, in_trial: bool = False
+) -> EntitlementRead:
+    submission = build_receipt_submission(user_id, now=services.clock.get_now(), in_trial=in_trial)
     return verify_purchase(services, user_id, submission)
 
 

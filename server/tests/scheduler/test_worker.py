@@ -7,19 +7,15 @@ from unittest.mock import DEFAULT
 
 import pytest
 from celery.contrib.testing.worker import start_worker
-from tenacity import Retrying, retry_if_not_result, stop_after_delay, wait_fixed
 
 from dawnleaf.celery_app import create_celery_app
 from dawnleaf.scheduler.jobs import QUEUE_NAMES, TASK_NAMES
 from dawnleaf.scheduler.tasks import DISPATCH_TASK_NAME
 from dawnleaf.task_queue import DEFAULT_QUEUE, CeleryTaskQueue
 from tests.scheduler.support import create_pro_user, list_insight_statuses, parse_local_time
+from tests.support.polling import wait_until
 
 TIMEOUT_SECONDS = 60
-
-wait_until = Retrying(
-    retry=retry_if_not_result(bool), stop=stop_after_delay(TIMEOUT_SECONDS), wait=wait_fixed(0.05)
-)
 
 
 @pytest.fixture
@@ -87,7 +83,9 @@ def test_hanging_and_failing_provider_call_does_not_delay_another_user(
     services.ai_client.generate_insights.side_effect = hang_for_one_user
     create_client(hanging_user).get("/today")
 
-    insights = wait_until(lambda: client.get("/today").json()["insights"])
+    insights = wait_until(
+        lambda: client.get("/today").json()["insights"], timeout_seconds=TIMEOUT_SECONDS
+    )
 
     release_event.set()
     assert len(insights) == 4

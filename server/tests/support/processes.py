@@ -84,7 +84,8 @@ def build_environment(settings):
     }
 
 
-def create_api_process(settings, *uvicorn_options, app_path="dev.api:app"):
+def create_api_process(settings, *uvicorn_options, app_path="dev.api:app", environment=None):
     port = find_free_port()
     arguments = [sys.executable, "-m", "uvicorn", app_path, "--port", port, "--loop", "asyncio"]
-    return ServerProcess([*arguments, *uvicorn_options], port=port, env=build_environment(settings))
+    environment = environment or build_environment(settings)
+    return ServerProcess([*arguments, *uvicorn_options], port=port, env=environment)
