@@ -125,6 +125,21 @@ test('a swiped tip is deleted on the server', async ({page, account}) => {
     .toEqual(TIP_TEXTS.slice(1));
 });
 
+test('a tap on a swiped tip closes it without opening the editor', async ({
+  page,
+  account,
+}) => {
+  await account.addBook({title: 'Quiet Habits', tips: TIP_TEXTS});
+  await openApp(page, account);
+  await openBook(page, 'Quiet Habits');
+  await swipeLeft(page.getByTestId('tip-row').first());
+
+  await getButton(page, 'Cancel').click();
+
+  await expect(getButton(page, 'Delete')).toBeHidden();
+  await expect(getButton(page, 'Add tip')).toBeVisible();
+});
+
 test('Undo keeps a tip that was deleted offline', async ({page, account}) => {
   await account.addBook({title: 'Quiet Habits', tips: TIP_TEXTS});
   await openApp(page, account);

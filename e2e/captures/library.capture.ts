@@ -101,7 +101,7 @@ test('book without tips', async ({page, account}) => {
   await openBook(page, 'Walden');
   await captureScreen(page, 'book-detail-empty');
   await account.sendRequest('DELETE', `/books/${bookId}`);
-  await expect(page.getByText('This book is gone')).toBeVisible();
+  await expect(page.getByText('This book was deleted')).toBeVisible();
   await captureScreen(page, 'book-detail-deleted');
 });
 

@@ -24,7 +24,7 @@ const REPLACEMENT_PATTERN = new RegExp(
 /** One code point with its combining marks. */
 const CHARACTER_PATTERN = /[\s\S]\p{M}*/gu;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

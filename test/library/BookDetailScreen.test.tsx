@@ -94,5 +94,5 @@ it('explains that another device deleted the open book', async () => {
   account.removeBook(book.id);
   await syncStore(store);
 
-  expect(screen.getByText('This book is gone')).toBeVisible();
+  expect(screen.getByText('This book was deleted')).toBeVisible();
 });

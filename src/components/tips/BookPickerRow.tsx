@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Book} from '../../api/models';
 import {spacing} from '../../theme';
 import {BookCover} from '../BookCover';
+import {BookLabel} from '../BookLabel';
 import {Icon} from '../Icon';
-import {MatchedText} from '../MatchedText';
 import {Touchable} from '../Touchable';
 
 interface BookPickerRowProps {
@@ -25,23 +25,7 @@ export function BookPickerRow({
       onPress={onPress}
       style={styles.row}>
       <BookCover title={book.title} width={32} />
-      <View style={styles.texts}>
-        <MatchedText
-          variant="bookTitle"
-          numberOfLines={2}
-          style={styles.text}
-          text={book.title}
-        />
-        {book.author !== null && (
-          <MatchedText
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.text}
-            text={book.author}
-          />
-        )}
-      </View>
+      <BookLabel book={book} maxTitleLineCount={2} />
       {isSelected && <Icon name="check" color="primary" />}
     </Touchable>
   );
@@ -55,7 +39,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  texts: {flex: 1},
-  // Keeps a right-to-left title beside its cover.
-  text: {textAlign: 'left'},
 });

@@ -2,18 +2,18 @@ import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {translateError} from '../../api/translateError';
 import {Button} from '../../components/Button';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {FloatingButton} from '../../components/FloatingButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScrollScreen} from '../../components/ScrollScreen';
-import {StateView} from '../../components/StateView';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectBook, selectBookTipCount} from '../../store/library/selectors';
 import {discardBook} from '../../store/library/thunks';
 import {showSnackbar} from '../../store/snackbar/slice';
+import {BookDeletionDialog} from './BookDeletionDialog';
 import {BookTipList} from './BookTipList';
+import {DeletedBookView} from './DeletedBookView';
 import {useBookHeaderActions} from './useBookHeaderActions';
 
 export function BookDetailScreen({
@@ -24,7 +24,9 @@ export function BookDetailScreen({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const book = useAppSelector(state => selectBook(state, bookId));
-  const tipCount = useAppSelector(state => selectBookTipCount(state, bookId));
+  const hasTips = useAppSelector(
+    state => selectBookTipCount(state, bookId) > 0,
+  );
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -49,28 +51,14 @@ export function BookDetailScreen({
   };
 
   if (!book) {
-    return (
-      <ScrollScreen>
-        {!isDeleting && (
-          <StateView
-            icon="book-remove-outline"
-            title={t('library.bookDetail.missingTitle')}
-            message={t('library.bookDetail.missingMessage')}>
-            <Button
-              label={t('library.bookDetail.goBack')}
-              onPress={() => navigation.popTo('Tabs', {screen: 'Library'})}
-            />
-          </StateView>
-        )}
-      </ScrollScreen>
-    );
+    return <ScrollScreen>{!isDeleting && <DeletedBookView />}</ScrollScreen>;
   }
 
   return (
     <Screen
       header={<OfflineBanner />}
       footer={
-        tipCount === 0 && (
+        !hasTips && (
           <Button
             icon="plus"
             label={t('library.bookDetail.addTip')}
@@ -79,7 +67,7 @@ export function BookDetailScreen({
         )
       }
       floatingButton={
-        tipCount > 0 && (
+        hasTips && (
           <FloatingButton
             label={t('library.bookDetail.addTip')}
             text={t('library.bookDetail.addTipShort')}
@@ -88,15 +76,9 @@ export function BookDetailScreen({
         )
       }>
       <BookTipList book={book} />
-      <ConfirmDialog
+      <BookDeletionDialog
+        book={book}
         isVisible={isDeleteDialogVisible}
-        title={t('library.bookDetail.deleteTitle')}
-        message={t('library.bookDetail.deleteMessage', {
-          title: book.title,
-          count: tipCount,
-        })}
-        confirmLabel={t('common.delete')}
-        isDestructive
         onConfirm={handleDeleteConfirm}
         onClose={() => setIsDeleteDialogVisible(false)}
       />

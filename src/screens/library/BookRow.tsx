@@ -3,8 +3,8 @@ import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Book} from '../../api/models';
 import {BookCover} from '../../components/BookCover';
+import {BookLabel} from '../../components/BookLabel';
 import {Icon} from '../../components/Icon';
-import {MatchedText} from '../../components/MatchedText';
 import {Touchable} from '../../components/Touchable';
 import {createThemedStyles, radii, spacing} from '../../theme';
 import {BookRowMetadata} from './BookRowMetadata';
@@ -33,25 +33,9 @@ export const BookRow = memo(
           onPress={() => navigation.navigate('BookDetail', {bookId: book.id})}
           style={styles.row}>
           <BookCover title={book.title} width={44} />
-          <View style={styles.texts}>
-            <MatchedText
-              testID="book-title"
-              variant="bookTitle"
-              numberOfLines={3}
-              style={styles.text}
-              text={book.title}
-            />
-            {book.author !== null && (
-              <MatchedText
-                variant="secondary"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.text}
-                text={book.author}
-              />
-            )}
+          <BookLabel book={book} maxTitleLineCount={3}>
             <BookRowMetadata book={book} />
-          </View>
+          </BookLabel>
           <Icon name="chevron-right" size={22} />
         </Touchable>
       </View>
@@ -76,7 +60,4 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  texts: {flex: 1},
-  // Keeps a right-to-left title beside its cover.
-  text: {textAlign: 'left'},
 }));

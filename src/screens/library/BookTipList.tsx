@@ -12,6 +12,8 @@ import {BookTipListHeader} from './BookTipListHeader';
 import {BookTipRow} from './BookTipRow';
 
 const DRAW_DISTANCE = 250;
+/** A phone shows about four rows, which then mount in one layout pass. */
+const FIRST_LAYOUT_PROPS = {initialDrawBatchSize: 4};
 /** Position maintenance would leave a new first tip above the viewport. */
 const NO_POSITION_MAINTENANCE = {disabled: true};
 
@@ -37,6 +39,7 @@ export const BookTipList = memo(({book}: BookTipListProps): ReactNode => {
       keyExtractor={tip => tip.id}
       renderItem={renderItem}
       drawDistance={drawDistance}
+      overrideProps={FIRST_LAYOUT_PROPS}
       ListHeaderComponent={
         <BookTipListHeader book={book} tipCount={tips.length} />
       }

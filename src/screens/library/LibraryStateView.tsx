@@ -26,8 +26,7 @@ export function LibraryStateView(): ReactNode {
   if (status === 'error') {
     return (
       <StateView
-        icon="cloud-alert-outline"
-        tone="error"
+        icon="cloud-off-outline"
         title={t('library.loading.errorTitle')}
         message={translateErrorCode(errorCode ?? 'unreachable')}>
         <Button

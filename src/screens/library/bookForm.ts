@@ -5,7 +5,7 @@ import {i18n} from '../../i18n';
 import {hasVisibleCharacter} from '../../utils/visibleText';
 import {BOOK_STATUSES} from './bookStatuses';
 
-export type BookFields = Pick<
+type BookFields = Pick<
   Book,
   'title' | 'author' | 'status' | 'startedOn' | 'finishedOn'
 >;
