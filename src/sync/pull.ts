@@ -16,7 +16,7 @@ import {pullStarted} from '../store/sync/slice';
 import type {AppThunk} from '../store/types';
 import {enqueueLostRows, isServerRestored} from './backupRecovery';
 
-const PAGE_SIZE = 2500;
+const PAGE_SIZE = 5000;
 const PAGE_TIMEOUT_MS = 60_000;
 const MAX_APPEND_COUNT = 100;
 

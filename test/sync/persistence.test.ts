@@ -77,7 +77,7 @@ describe('launch', () => {
 
 describe('pull', () => {
   async function suspendSecondPage() {
-    const {api, launchDevice} = createServer({tipCount: 3000});
+    const {api, launchDevice} = createServer({tipCount: 6000});
     const resumePulls = api.addHandler('GET', '/sync', ({query}, next) =>
       query.cursor === '0' ? next() : new Promise(() => {}),
     );
@@ -88,7 +88,7 @@ describe('pull', () => {
     const {device} = await suspendSecondPage();
 
     expect(device.selectState(selectPullProgress)?.fraction).toBeCloseTo(
-      2499 / 3000,
+      4999 / 6000,
     );
     expect(device.selectState(selectTodayTexts)).toHaveLength(5);
   });
@@ -100,8 +100,8 @@ describe('pull', () => {
 
     await device.launchApp();
 
-    expect(getRequests(api, 'GET', '/sync')[0].query.cursor).toBe('2500');
-    expect(device.selectState(selectTipCount)).toBe(3000);
+    expect(getRequests(api, 'GET', '/sync')[0].query.cursor).toBe('5000');
+    expect(device.selectState(selectTipCount)).toBe(6000);
   });
 
   it('removes a moved tip from its previous book', async () => {
