@@ -1,22 +1,24 @@
 """Settings from environment variables, each named as its field in upper case."""
 
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://", repr=False)]
 
 
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: DatabaseUrl
     database_pool_size: int = Field(default=10, ge=1)
 
 
 class Settings(DatabaseSettings):
-    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    redis_url: RedisUrl
     redis_key_prefix: str = "dawnleaf:"
     secret_key: SecretStr = Field(min_length=32)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
