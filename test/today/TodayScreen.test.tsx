@@ -40,6 +40,14 @@ it('offers Retry when the first request fails', async () => {
   expect(await screen.findByRole('button', {name: 'Retry'})).toBeVisible();
 });
 
+it('names the cause of a failed first request', async () => {
+  await renderApp({
+    seed: ({api}) => api.addHandler('GET', '/today', () => null),
+  });
+
+  expect(await screen.findByText("Can't reach the server")).toBeVisible();
+});
+
 it('loads new tips on pull to refresh', async () => {
   const {
     account,

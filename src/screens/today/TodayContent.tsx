@@ -1,4 +1,6 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SyncErrorView} from '../../components/SyncErrorView';
 import {useAppSelector} from '../../store/hooks';
 import {
   selectInsightStatus,
@@ -11,9 +13,9 @@ import {EmptyToday} from './EmptyToday';
 import {InsightsByStatus} from './InsightsByStatus';
 import {InsightSection} from './InsightSection';
 import {TipCardSkeletons} from './TipCardSkeletons';
-import {TodayError} from './TodayError';
 
 export function TodayContent(): ReactNode {
+  const {t} = useTranslation();
   const status = useAppSelector(selectTodayStatus);
   const tips = useAppSelector(selectTodayTips);
   const insightStatus = useAppSelector(selectInsightStatus);
@@ -22,7 +24,7 @@ export function TodayContent(): ReactNode {
     return <TipCardSkeletons />;
   }
   if (status === 'error') {
-    return <TodayError />;
+    return <SyncErrorView title={t('today.loadFailed')} />;
   }
   if (tips.length === 0) {
     return <EmptyToday />;

@@ -1,13 +1,18 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {translateErrorCode} from '../../api/translateError';
-import {Button} from '../../components/Button';
-import {StateView} from '../../components/StateView';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsSyncing, selectSyncErrorCode} from '../../store/sync/selectors';
-import {syncNow} from '../../store/sync/thunks';
+import {translateErrorCode} from '../api/translateError';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectIsSyncing, selectSyncErrorCode} from '../store/sync/selectors';
+import {syncNow} from '../store/sync/thunks';
+import {Button} from './Button';
+import {StateView} from './StateView';
 
-export function TodayError(): ReactNode {
+interface SyncErrorViewProps {
+  title: string;
+}
+
+/** Replaces content that the first sync failed to load. */
+export function SyncErrorView({title}: SyncErrorViewProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const errorCode = useAppSelector(selectSyncErrorCode);
@@ -16,7 +21,7 @@ export function TodayError(): ReactNode {
   return (
     <StateView
       icon="cloud-off-outline"
-      title={t('today.loadFailed')}
+      title={title}
       message={translateErrorCode(errorCode ?? 'unreachable')}>
       <Button
         label={t('common.retry')}
