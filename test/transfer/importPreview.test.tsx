@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createBookPreview, listUploads, renderImport} from './renderImport';
 
 it('counts books, new tips and saved tips', async () => {
@@ -137,4 +137,30 @@ it('keeps Undo available after it fails', async () => {
 
   expect(await screen.findByText("Can't reach the server")).toBeVisible();
   expect(screen.getByRole('button', {name: 'Undo import'})).toBeEnabled();
+});
+
+it.each([
+  [
+    'Import complete',
+    {
+      status: 201,
+      body: {id: 'import-1', addedBookCount: 1, addedTipCount: 5, skipped: []},
+    },
+  ],
+  ["Can't reach the server", null],
+])('shows "%s" after the screen has closed', async (expectedText, response) => {
+  const {pressButton, api, navigation} = await renderImport();
+  let sendResponse = () => {};
+  api.addHandler(
+    'POST',
+    '/imports',
+    () => new Promise(resolve => (sendResponse = () => resolve(response))),
+  );
+  await pressButton('Choose a file');
+  await pressButton('Import 5 tips');
+  await act(async () => navigation.goBack());
+
+  sendResponse();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toAppError, type AppError} from '../../api/errors';
@@ -28,6 +29,7 @@ interface ImportFlow {
 export function useImportFlow(): ImportFlow {
   const {t} = useTranslation();
   const {files} = useServices();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [state, setState] = useState<ImportState>({step: 'sources'});
   const uploadController = useRef<AbortController>(null);
@@ -72,11 +74,12 @@ export function useImportFlow(): ImportFlow {
     setState({step: 'sources'});
   }
 
-  return {
-    state,
-    chooseFile,
-    loadPreview,
-    cancelUpload,
-    showResult: result => setState({step: 'result', result}),
-  };
+  function showResult(result: ImportResult): void {
+    setState({step: 'result', result});
+    if (!navigation.isFocused()) {
+      dispatch(showSnackbar(t('transfer.result.title')));
+    }
+  }
+
+  return {state, chooseFile, loadPreview, cancelUpload, showResult};
 }

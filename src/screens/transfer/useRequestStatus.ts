@@ -1,5 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {translateError} from '../../api/translateError';
+import {useAppDispatch} from '../../store/hooks';
+import {showSnackbar} from '../../store/snackbar/slice';
 
 interface RequestStatus {
   isPending: boolean;
@@ -7,7 +10,10 @@ interface RequestStatus {
   runRequest: (sendRequest: () => Promise<void>) => Promise<void>;
 }
 
+/** A failure that arrives after the screen has closed is shown in the snackbar. */
 export function useRequestStatus(): RequestStatus {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -17,7 +23,11 @@ export function useRequestStatus(): RequestStatus {
     try {
       await sendRequest();
     } catch (error) {
-      setErrorMessage(translateError(error));
+      if (navigation.isFocused()) {
+        setErrorMessage(translateError(error));
+      } else {
+        dispatch(showSnackbar(translateError(error)));
+      }
     } finally {
       setIsPending(false);
     }
