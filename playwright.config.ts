@@ -6,12 +6,12 @@ import {
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './e2e/support/addresses';
-import {TIME_ZONE} from './e2e/support/timeZone';
 import {
   getApiCommand,
   getWorkerCommand,
   PREPARE_DATABASE_COMMAND,
 } from './scripts/server-commands';
+import {TIME_ZONE} from './test/support/timeZone';
 
 function findChromium(): string {
   const executablePath =

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 import type {APIRequestContext} from '@playwright/test';
 import type {Book, Profile, Tip} from '../../src/api/models';
 import type {Tokens} from '../../src/services/TokenStore';
+import {TIME_ZONE} from '../../test/support/timeZone';
 import {API_URL} from './addresses';
-import {TIME_ZONE} from './timeZone';
 
 const DEFAULT_PROFILE = {
   name: 'Reader',

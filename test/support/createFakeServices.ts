@@ -1,10 +1,10 @@
+import {Platform} from 'react-native';
 import {FakeBilling} from '../../dev/FakeBilling';
 import {FakeLinks} from '../../dev/fakes/FakeLinks';
 import {FakeNetworkMonitor} from '../../dev/fakes/FakeNetworkMonitor';
 import {FakePushGateway} from '../../dev/fakes/FakePushGateway';
 import {FakeReminders} from '../../dev/fakes/FakeReminders';
 import {FakeTokenStore} from '../../dev/fakes/FakeTokenStore';
-import {Platform} from 'react-native';
 import type {Services} from '../../src/services/Services';
 import {FakeDateTimePicker} from './FakeDateTimePicker';
 import {FakeStorage} from './FakeStorage';

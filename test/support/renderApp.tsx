@@ -25,6 +25,7 @@ import {
 import type {AccountOptions} from './api/FakeAccount';
 import {FakeApi, type FakeAccount} from './api/FakeApi';
 import {createFakeServices, type FakeServices} from './createFakeServices';
+import {TIME_ZONE} from './timeZone';
 
 // Lets `renderApp` supply the ref of the app's navigation container.
 jest.mock('@react-navigation/native', () => ({
@@ -74,7 +75,9 @@ export async function renderApp<Seeded = undefined>({
   const api = new FakeApi();
   openApis.push(api);
   const account = api.createAccount(accountOptions);
+  account.profile.timezone = TIME_ZONE;
   const services = createFakeServices(api.url);
+  services.device.getTimeZone.mockReturnValue(TIME_ZONE);
   if (isSignedIn) {
     await services.tokenStore.saveTokens(api.issueTokens(account));
     await services.reminders.requestPermission();
