@@ -36,4 +36,6 @@ module.exports = {
   ],
   // With a cold cache, the first test of a file also transforms React Native's lazy modules.
   testTimeout: 120_000,
+  // A worker retains the modules of every file it ran, and would grow past 2 GB.
+  workerIdleMemoryLimit: '600MB',
 };
