@@ -103,3 +103,20 @@ test('account deletion', async ({page, account}) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'delete-account-error');
 });
+
+test('render error', async ({page, account}) => {
+  await openApp(page, account);
+  await page.getByText('Add your first book').waitFor();
+  await page.evaluate(() => {
+    const {crashReporter, device} = window.previewServices;
+    crashReporter.reportError = () => {};
+    device.uses24HourClock = () => {
+      throw new Error('uses24HourClock failed');
+    };
+  });
+
+  await openTab(page, 'Settings');
+
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'crash');
+});

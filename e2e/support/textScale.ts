@@ -8,10 +8,14 @@ function applyTextScale(fontScale: number) {
       key.startsWith('__reactFiber'),
     );
     for (let fiber = fiberEntry?.[1]; fiber; fiber = fiber.return) {
-      const {allowFontScaling, maxFontSizeMultiplier} =
+      const {allowFontScaling, maxFontSizeMultiplier, headerTintColor} =
         fiber.memoizedProps ?? {};
       if (allowFontScaling === false || maxFontSizeMultiplier) {
         return maxFontSizeMultiplier ?? 1;
+      }
+      // The title of a native iOS header has a fixed size.
+      if (headerTintColor && element.matches('h1')) {
+        return 1;
       }
     }
     return Infinity;

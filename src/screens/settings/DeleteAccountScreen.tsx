@@ -61,14 +61,6 @@ export function DeleteAccountScreen({
               message={errorMessage}
             />
           )}
-          {isOnline && bookCount > 0 && (
-            <Button
-              variant="secondary"
-              icon="tray-arrow-up"
-              label={t('settings.deleteAccount.export')}
-              onPress={() => navigation.navigate('Export')}
-            />
-          )}
           <Button
             variant="destructive"
             label={t('settings.deleteAccount.delete')}
@@ -109,6 +101,14 @@ export function DeleteAccountScreen({
           subtitle={email}
         />
       </ListSection>
+      {isOnline && bookCount > 0 && (
+        <Button
+          variant="secondary"
+          icon="tray-arrow-up"
+          label={t('settings.deleteAccount.export')}
+          onPress={() => navigation.navigate('Export')}
+        />
+      )}
       <ConfirmDialog
         isVisible={isDialogVisible}
         title={t('settings.deleteAccount.confirmTitle')}
