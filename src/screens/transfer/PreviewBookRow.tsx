@@ -32,7 +32,7 @@ function BookRowContent({
     <>
       <BookCover title={book.title} width={28} />
       <View style={styles.texts}>
-        <AppText variant="bookTitle" numberOfLines={2}>
+        <AppText variant="bookTitle" numberOfLines={2} style={styles.title}>
           {book.title}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
@@ -111,4 +111,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.lg,
   },
   texts: {flex: 1},
+  // Keeps a right-to-left title beside its cover.
+  title: {textAlign: 'left'},
 }));
