@@ -2,7 +2,7 @@ import {jwtDecode} from 'jwt-decode';
 import type {Tokens, TokenStore} from '../services/TokenStore';
 import {AppError, toAppError} from './errors';
 
-export interface Account {
+interface Account {
   readonly userId: string;
   /** Aborted when the session ends, so that no late result reaches another account. */
   readonly abortController: AbortController;
