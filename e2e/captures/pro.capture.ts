@@ -173,7 +173,7 @@ test('candidate tips after changes on another device', async ({
   const {books} = await account.getLibrary();
   await account.sendRequest('DELETE', `/books/${books[0].id}`);
   await expect(
-    page.getByRole('button', {name: 'Back to Library'}),
+    page.getByRole('button', {name: 'Back to library'}),
   ).toBeVisible();
   await captureScreen(page, 'candidates-book-deleted');
 });

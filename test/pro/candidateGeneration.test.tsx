@@ -111,7 +111,7 @@ describe('generation', () => {
     account.removeBook(seeded.id);
     await act(async () => account.notifyChange());
 
-    await user.press(await findButton('Back to Library'));
+    await user.press(await findButton('Back to library'));
 
     expect(navigation.getCurrentRoute()?.name).toBe('Library');
   });
