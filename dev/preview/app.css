@@ -81,3 +81,8 @@ body:has(.status-bar) > [style*='safe-area-inset-top'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* An entering animation leaves an inline visibility, which would show through. */
+[aria-hidden='true'][style*='display: none'] [style*='visibility'] {
+  visibility: hidden !important;
+}
