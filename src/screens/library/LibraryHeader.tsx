@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {GradientHeader} from '../../components/GradientHeader';
@@ -16,29 +16,30 @@ interface LibraryHeaderProps {
   onQueryChange: (query: string) => void;
 }
 
-export const LibraryHeader = memo(
-  ({query, onQueryChange}: LibraryHeaderProps): ReactNode => {
-    const {t} = useTranslation();
-    const store = useStore<RootState>();
-    const hasBooks = useAppSelector(state => selectBooks(state).length > 0);
+export function LibraryHeader({
+  query,
+  onQueryChange,
+}: LibraryHeaderProps): ReactNode {
+  const {t} = useTranslation();
+  const store = useStore<RootState>();
+  const hasBooks = useAppSelector(state => selectBooks(state).length > 0);
 
-    return (
-      <>
-        <GradientHeader
-          title={t('library.title')}
-          trailing={hasBooks && <LibrarySummary />}>
-          {hasBooks && (
-            <SearchField
-              label={t('library.search.label')}
-              value={query}
-              onChangeText={onQueryChange}
-              onFocus={() => indexTips(selectTips(store.getState()))}
-            />
-          )}
-        </GradientHeader>
-        <OfflineBanner />
-        <PullProgressBanner />
-      </>
-    );
-  },
-);
+  return (
+    <>
+      <GradientHeader
+        title={t('library.title')}
+        trailing={hasBooks && <LibrarySummary />}>
+        {hasBooks && (
+          <SearchField
+            label={t('library.search.label')}
+            value={query}
+            onChangeText={onQueryChange}
+            onFocus={() => indexTips(selectTips(store.getState()))}
+          />
+        )}
+      </GradientHeader>
+      <OfflineBanner />
+      <PullProgressBanner />
+    </>
+  );
+}

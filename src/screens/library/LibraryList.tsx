@@ -4,14 +4,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import {
-  memo,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import {useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
@@ -37,82 +30,82 @@ interface LibraryListProps {
   onQueryChange: (query: string) => void;
 }
 
-/** Memoized, so that a deferred `query` lets the search field render first. */
-export const LibraryList = memo(
-  ({query, onQueryChange}: LibraryListProps): ReactNode => {
-    const {t} = useTranslation();
-    const listRef = useRef<FlashListRef<LibraryItem>>(null);
-    const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
-    const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
-    const isSearching = searchTerms.length > 0;
-    const sort = useAppSelector(selectLibrarySort);
-    const items = useLibraryItems(searchTerms, statusFilter, sort);
+export function LibraryList({
+  query,
+  onQueryChange,
+}: LibraryListProps): ReactNode {
+  const {t} = useTranslation();
+  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
+  const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
+  const isSearching = searchTerms.length > 0;
+  const sort = useAppSelector(selectLibrarySort);
+  const items = useLibraryItems(searchTerms, statusFilter, sort);
 
-    useScrollToTop(listRef);
-    useEffect(() => listRef.current?.scrollToTop(), [searchTerms]);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [searchTerms]);
 
-    const renderItem: ListRenderItem<LibraryItem> = ({item}) => {
-      switch (item.type) {
-        case 'heading':
-          return (
-            <View style={styles.heading}>
-              <SectionHeader
-                title={t(`library.${item.key}`, {count: item.count})}
-              />
-            </View>
-          );
-        case 'book':
-          return (
-            <BookRow
-              book={item.book}
-              isFirst={item.isFirst}
-              isLast={item.isLast}
+  const renderItem: ListRenderItem<LibraryItem> = ({item}) => {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <View style={styles.heading}>
+            <SectionHeader
+              title={t(`library.${item.key}`, {count: item.count})}
             />
-          );
-        case 'tip':
-          return <TipListItem tip={item.tip} />;
-      }
-    };
+          </View>
+        );
+      case 'book':
+        return (
+          <BookRow
+            book={item.book}
+            isFirst={item.isFirst}
+            isLast={item.isLast}
+          />
+        );
+      case 'tip':
+        return <TipListItem tip={item.tip} />;
+    }
+  };
 
-    return (
-      <SearchTermsContext value={searchTerms}>
-        <FlashList
-          // Recycled rows keep their old focus order, so a new sort remounts the list.
-          key={sort}
-          ref={listRef}
-          testID="library-list"
-          data={items}
-          keyExtractor={item => item.key}
-          getItemType={item => item.type}
-          renderItem={renderItem}
-          drawDistance={DRAW_DISTANCE}
-          ListHeaderComponent={
-            <LibraryFilters
+  return (
+    <SearchTermsContext value={searchTerms}>
+      <FlashList
+        // Recycled rows keep their old focus order, so a new sort remounts the list.
+        key={sort}
+        ref={listRef}
+        testID="library-list"
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
+        ListHeaderComponent={
+          <LibraryFilters
+            isSearching={isSearching}
+            statusFilter={statusFilter}
+            onStatusFilterChange={setStatusFilter}
+          />
+        }
+        ListEmptyComponent={
+          <View style={styles.emptyState}>
+            <NoMatchesView
               isSearching={isSearching}
               statusFilter={statusFilter}
-              onStatusFilterChange={setStatusFilter}
+              onClearSearch={() => onQueryChange('')}
+              onClearFilter={() => setStatusFilter('all')}
             />
-          }
-          ListEmptyComponent={
-            <View style={styles.emptyState}>
-              <NoMatchesView
-                isSearching={isSearching}
-                statusFilter={statusFilter}
-                onClearSearch={() => onQueryChange('')}
-                onClearFilter={() => setStatusFilter('all')}
-              />
-            </View>
-          }
-          refreshControl={<SyncRefreshControl />}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-          maintainVisibleContentPosition={{disabled: true}}
-          contentContainerStyle={styles.content}
-        />
-      </SearchTermsContext>
-    );
-  },
-);
+          </View>
+        }
+        refreshControl={<SyncRefreshControl />}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+      />
+    </SearchTermsContext>
+  );
+}
 
 const styles = StyleSheet.create({
   content: {padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE},

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDeferredValue, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FloatingButton} from '../../components/FloatingButton';
 import {Screen} from '../../components/Screen';
@@ -16,7 +16,6 @@ export function LibraryScreen(): ReactNode {
   const navigation = useNavigation();
   const hasBooks = useAppSelector(state => selectBooks(state).length > 0);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   const header = <LibraryHeader query={query} onQueryChange={setQuery} />;
 
@@ -39,7 +38,7 @@ export function LibraryScreen(): ReactNode {
           />
         )
       }>
-      <LibraryList query={deferredQuery} onQueryChange={setQuery} />
+      <LibraryList query={query} onQueryChange={setQuery} />
     </Screen>
   );
 }
