@@ -1,5 +1,11 @@
-import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, type ReactNode} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  type ScrollViewInstance,
+  type ScrollViewProps,
+} from 'react-native';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {spacing} from '../theme';
 import {Screen, type ScreenProps} from './Screen';
@@ -19,10 +25,13 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactNode {
   const bottomInset = useBottomInset();
   const paddingBottom = spacing.lg + (screenProps.footer ? 0 : bottomInset);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <Screen {...screenProps}>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, {gap, paddingBottom}]}>

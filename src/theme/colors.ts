@@ -71,7 +71,7 @@ export const coverColors = [
   '#5D4488',
 ];
 
-export interface ColorPair {
+interface ColorPair {
   foreground: ColorName;
   background: ColorName;
 }
