@@ -82,6 +82,16 @@ it.each([
   );
 });
 
+it('restores a hidden tip with Undo', async () => {
+  const {user} = await renderTipCard();
+  await runMenuAction("Don't show again");
+  await screen.findByText('Hidden');
+
+  await user.press(screen.getByRole('button', {name: 'Undo'}));
+
+  await waitFor(() => expect(screen.queryByText('Hidden')).toBeNull());
+});
+
 it('opens the tip in the editor', async () => {
   await renderTipCard();
 

@@ -1,10 +1,6 @@
 import {selectIsPro} from '../../src/store/entitlement/selectors';
 import {storeEntitlement} from '../../src/store/entitlement/thunks';
-import {
-  addTip,
-  setBookPaused,
-  setTipHidden,
-} from '../../src/store/library/thunks';
+import {addTip, setBookPaused, hideTip} from '../../src/store/library/thunks';
 import {saveProfile} from '../../src/store/profile/thunks';
 import {signOut} from '../../src/store/session/thunks';
 import {createEntitlement} from '../support/api/FakeApi';
@@ -41,7 +37,7 @@ describe('for a free user', () => {
   });
 
   it.each([
-    ['the only tip is hidden', ({tip}) => setTipHidden(tip.id, true)],
+    ['the only tip is hidden', ({tip}) => hideTip(tip)],
     ['the only book is paused', ({book}) => setBookPaused(book.id, true)],
     ['the user signs out', () => signOut()],
   ])('is cancelled when %s', async (_name, createThunk) => {

@@ -1,4 +1,4 @@
-import {addTip, discardTip, setTipHidden} from '../../src/store/library/thunks';
+import {addTip, discardTip, hideTip} from '../../src/store/library/thunks';
 import {
   selectIsTodayCompleted,
   selectTodayStatus,
@@ -53,7 +53,7 @@ describe('a new date without a network', () => {
 
   it('skips tips that were hidden or deleted since', async () => {
     const {tips, device} = await createOfflineDevice();
-    await device.dispatch(setTipHidden(tips[5].id, true));
+    await device.dispatch(hideTip(tips[5]));
     await device.dispatch(discardTip(tips[6].id));
 
     await launchOnNextDay(device);

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {TipWithBook} from '../../api/models';
 import {useServices} from '../../services/ServicesContext';
 import {useAppDispatch} from '../../store/hooks';
-import {setTipHidden} from '../../store/library/thunks';
+import {hideTip, unhideTip} from '../../store/library/thunks';
 import {showSnackbar} from '../../store/snackbar/slice';
 import {ActionSheet, type SheetAction} from '../ActionSheet';
 
@@ -48,30 +48,16 @@ export function TipMenu({
     }
   };
 
-  const handleToggleHidden = (): void => {
-    // Shown first, so that the message of a failed write replaces it.
-    dispatch(
-      showSnackbar(
-        t(
-          tip.isHidden
-            ? 'library.tip.shownMessage'
-            : 'library.tip.hiddenMessage',
-        ),
-      ),
-    );
-    dispatch(setTipHidden(tip.id, !tip.isHidden));
-  };
-
   const visibilityAction: SheetAction = tip.isHidden
     ? {
         label: t('library.tip.show'),
         icon: 'eye-outline',
-        onPress: handleToggleHidden,
+        onPress: () => dispatch(unhideTip(tip.id)),
       }
     : {
         label: t('library.tip.hide'),
         icon: 'eye-off-outline',
-        onPress: handleToggleHidden,
+        onPress: () => dispatch(hideTip(tip)),
       };
 
   const actions: SheetAction[] = [

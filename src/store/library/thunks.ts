@@ -1,10 +1,11 @@
 import {AppError} from '../../api/errors';
-import type {BookFields, NewTip, TipFields} from '../../api/models';
+import type {BookFields, NewTip, Tip, TipFields} from '../../api/models';
 import {i18n} from '../../i18n';
 import {writeCache} from '../persistence/cache';
 import type {Operation} from '../queue/mutations';
 import {enqueueOperations, enqueueUndoableOperation} from '../queue/thunks';
 import {showFailure} from '../snackbar/showFailure';
+import {showSnackbar} from '../snackbar/slice';
 import type {AppThunk} from '../types';
 import {
   buildBookPatch,
@@ -130,10 +131,24 @@ export const setTipFavorite =
   dispatch =>
     dispatch(showFailure(dispatch(editTip(tipId, {isFavorite}))));
 
-export const setTipHidden =
-  (tipId: string, isHidden: boolean): AppThunk<Promise<void>> =>
-  dispatch =>
-    dispatch(showFailure(dispatch(editTip(tipId, {isHidden}))));
+/** Hides the tip and offers Undo in the snackbar. */
+export const hideTip =
+  (tip: Tip): AppThunk<Promise<void>> =>
+  dispatch => {
+    const operation = buildTipPatch(tip, {isHidden: true});
+    const write = dispatch(
+      enqueueUndoableOperation(operation, i18n.t('library.tip.hiddenMessage')),
+    );
+    return dispatch(showFailure(write));
+  };
+
+export const unhideTip =
+  (tipId: string): AppThunk<Promise<void>> =>
+  dispatch => {
+    // The snackbar comes first, because it releases a `hideTip` that is held for Undo.
+    dispatch(showSnackbar(i18n.t('library.tip.shownMessage')));
+    return dispatch(showFailure(dispatch(editTip(tipId, {isHidden: false}))));
+  };
 
 /** Deletes the tip and offers Undo in the snackbar. */
 export const discardTip =

@@ -35,7 +35,7 @@ export const selectRejectedMutations = createSelector(
   mutations => mutations.filter(isRejected),
 );
 
-/** The next mutation to send. No later mutation depends on a deletion in its Undo period. */
+/** The next mutation to send. No later mutation depends on one in its Undo period. */
 export function selectNextMutation(state: RootState): Mutation | undefined {
   const undoableId = selectUndoableMutationId(state);
   return selectPendingMutations(state).find(({id}) => id !== undoableId);
