@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../services/ServicesContext';
-import {formatDate, type DateStyle} from '../utils/dateFormats';
+import {formatIsoDate, type DateStyle} from '../utils/dateFormats';
 import type {FieldProps} from './Field';
 import {PickerField} from './PickerField';
 
@@ -37,7 +37,7 @@ export function DateField({
     <>
       <PickerField
         {...fieldProps}
-        valueText={value === null ? null : formatDate(value, dateStyle)}
+        valueText={value === null ? null : formatIsoDate(value, dateStyle)}
         placeholder={t('common.chooseDate')}
         icon="calendar-blank-outline"
         onPress={() => setIsPickerOpen(true)}

@@ -12,11 +12,14 @@ const DATE_FORMATS = {
 export type DateStyle = keyof typeof DATE_FORMATS;
 
 /** Formats a `YYYY-MM-DD` date for display. */
-export function formatDate(date: string, style: DateStyle = 'short'): string {
+export function formatIsoDate(
+  date: string,
+  style: DateStyle = 'short',
+): string {
   return dayjs(date).format(DATE_FORMATS[style]);
 }
 
 /** Formats an `HH:mm` wall time for display. */
-export function formatTime(time: string, uses24HourClock: boolean): string {
+export function formatWallTime(time: string, uses24HourClock: boolean): string {
   return uses24HourClock ? time : dayjs(`2000-01-01T${time}`).format('h:mm a');
 }

@@ -8,7 +8,7 @@ import {Notice} from '../../components/Notice';
 import {useAppDispatch} from '../../store/hooks';
 import {setBookPaused} from '../../store/library/thunks';
 import {createThemedStyles, spacing} from '../../theme';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 import {BookStatusBadge} from './BookStatusBadge';
 
 /** A longer title uses a smaller type size. */
@@ -58,7 +58,7 @@ export const BookSummary = memo(({book}: BookSummaryProps): ReactNode => {
                       variant="caption"
                       color="textSecondary">
                       {t(`library.bookDetail.${field}`, {
-                        date: formatDate(book[field]),
+                        date: formatIsoDate(book[field]),
                       })}
                     </AppText>
                   ),

@@ -17,7 +17,7 @@ import {TipMetadata} from '../../components/tips/TipMetadata';
 import {useAppDispatch} from '../../store/hooks';
 import {discardTip} from '../../store/library/thunks';
 import {MOTION_DURATION_MS, spacing} from '../../theme';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 import {SwipeToDelete} from './SwipeToDelete';
 
 const DELETED_SCALE = 0.9;
@@ -70,7 +70,7 @@ export const BookTipRow = memo(({tip, book}: TipWithBook): ReactNode => {
         }}
       />
       <View style={styles.footer}>
-        <TipMetadata tip={tip} fallbackCaption={formatDate(tip.createdAt)} />
+        <TipMetadata tip={tip} fallbackCaption={formatIsoDate(tip.createdAt)} />
         <TipActions tip={tip} book={book} onDelete={handleDelete} />
       </View>
     </Card>

@@ -129,7 +129,7 @@ export function TipEditorScreen({
     }
   };
 
-  const handleBookChange = (bookId: string | null, newBookTitle = ''): void => {
+  const handleBookSelect = (bookId: string | null, newBookTitle = ''): void => {
     setBookId(bookId);
     setValue('newBookTitle', newBookTitle);
   };
@@ -161,8 +161,8 @@ export function TipEditorScreen({
         control={control}
         book={book}
         isChangeable={isNewTip}
-        onSelectBook={handleBookChange}
-        onAddBook={title => handleBookChange(null, title)}
+        onSelectBook={handleBookSelect}
+        onAddBook={title => handleBookSelect(null, title)}
         onSubmitEditing={() => setFocus('text')}
       />
       <TipTextField control={control} autoFocus={!tip?.highlightText} />

@@ -11,7 +11,7 @@ import {
 } from '../../store/entitlement/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectHasAiConsent} from '../../store/profile/selectors';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 import {AiConsentRow} from './AiConsentRow';
 import {ManageSubscriptionRow} from './ManageSubscriptionRow';
 import {PillButton} from './PillButton';
@@ -36,7 +36,7 @@ export function PlanSection(): ReactNode {
               : 'pro.paywall.period.year',
           )}
           subtitle={t(`pro.plan.${getExpiryKey(entitlement)}`, {
-            date: formatDate(entitlement.expiresAt, 'long'),
+            date: formatIsoDate(entitlement.expiresAt, 'long'),
           })}
         />
       ) : (

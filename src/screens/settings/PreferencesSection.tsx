@@ -10,7 +10,7 @@ import {
 } from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectProfile} from '../../store/profile/selectors';
-import {formatTime} from '../../utils/dateFormats';
+import {formatWallTime} from '../../utils/dateFormats';
 import {AppearanceRow} from './AppearanceRow';
 import {NotificationsOffRow} from './NotificationsOffRow';
 import {ReminderTimeRow} from './ReminderTimeRow';
@@ -32,7 +32,7 @@ export function PreferencesSection(): ReactNode {
           icon="bell-ring-outline"
           title={t('settings.preferences.morningPush')}
           subtitle={t('settings.preferences.morningPushDetail')}
-          value={formatTime(PUSH_TIME, device.uses24HourClock())}
+          value={formatWallTime(PUSH_TIME, device.uses24HourClock())}
         />
       )}
       {!receivesPush && profile && (

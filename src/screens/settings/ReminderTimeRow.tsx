@@ -7,7 +7,7 @@ import {selectIsOnline} from '../../store/device/selectors';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {saveProfile} from '../../store/profile/thunks';
 import {showSnackbar} from '../../store/snackbar/slice';
-import {formatTime} from '../../utils/dateFormats';
+import {formatWallTime} from '../../utils/dateFormats';
 
 interface ReminderTimeRowProps {
   /** `HH:mm` */
@@ -34,7 +34,10 @@ export function ReminderTimeRow({savedTime}: ReminderTimeRowProps): ReactNode {
   };
 
   const title = t('settings.preferences.reminderTime');
-  const value = formatTime(pendingTime ?? savedTime, device.uses24HourClock());
+  const value = formatWallTime(
+    pendingTime ?? savedTime,
+    device.uses24HourClock(),
+  );
 
   return (
     <>

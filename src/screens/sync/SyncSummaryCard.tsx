@@ -19,7 +19,11 @@ import {
 import type {SyncSummary} from '../../store/sync/selectors';
 import {spacing} from '../../theme';
 import type {Tone} from '../../theme';
-import {formatDate, formatTime, ISO_DATE_FORMAT} from '../../utils/dateFormats';
+import {
+  formatIsoDate,
+  formatWallTime,
+  ISO_DATE_FORMAT,
+} from '../../utils/dateFormats';
 import {useSyncSummaryText} from './useSyncSummaryText';
 
 const SUMMARY_ICONS: Record<SyncSummary, {icon: IconName; tone: Tone}> = {
@@ -41,13 +45,13 @@ function useLastSyncText(): string {
     return t('sync.lastSync.never');
   }
   const date = dayjs(lastSyncedAt).format(ISO_DATE_FORMAT);
-  const time = formatTime(
+  const time = formatWallTime(
     dayjs(lastSyncedAt).format('HH:mm'),
     device.uses24HourClock(),
   );
   return date === localDate
     ? t('sync.lastSync.today', {time})
-    : t('sync.lastSync.earlier', {date: formatDate(date), time});
+    : t('sync.lastSync.earlier', {date: formatIsoDate(date), time});
 }
 
 export function SyncSummaryCard(): ReactNode {

@@ -1,7 +1,7 @@
 import type {IconName} from '../../components/Icon';
 import {i18n} from '../../i18n';
 import type {Mutation} from '../../store/queue/mutations';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 
 const CHANGE_ICONS = {
   bookAdded: 'book-plus-outline',
@@ -63,7 +63,7 @@ function getChangeType(mutation: Mutation): ChangeType {
 function getSubject(mutation: Mutation): string {
   switch (mutation.kind) {
     case 'upsertSelection':
-      return formatDate(mutation.targetId, 'weekday');
+      return formatIsoDate(mutation.targetId, 'weekday');
     case 'upsertBook':
     case 'patchBook':
       return [mutation.label, mutation.body.author].filter(Boolean).join(' · ');

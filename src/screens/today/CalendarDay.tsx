@@ -5,7 +5,7 @@ import type {DateData} from 'react-native-calendars';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import {createThemedStyles, radii} from '../../theme';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 
 /** The props that react-native-calendars passes to its `dayComponent`. */
 interface CalendarDayProps {
@@ -33,7 +33,7 @@ export function CalendarDay({
     selected: isSelected = false,
     today: isToday = false,
   } = marking;
-  const dateText = formatDate(date.dateString, 'weekday');
+  const dateText = formatIsoDate(date.dateString, 'weekday');
   const unselectedColor = isCompleted ? 'accent' : 'text';
 
   return (

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import Animated, {ZoomIn} from 'react-native-reanimated';
 import {Button} from '../../components/Button';
+import {StatusCard} from '../../components/StatusCard';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useServices} from '../../services/ServicesContext';
 import {selectNotificationTime} from '../../store/device/selectors';
@@ -10,8 +11,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsTodayCompleted} from '../../store/today/selectors';
 import {completeToday} from '../../store/today/thunks';
 import {MOTION_DURATION_MS} from '../../theme';
-import {formatTime} from '../../utils/dateFormats';
-import {StatusCard} from './StatusCard';
+import {formatWallTime} from '../../utils/dateFormats';
 
 /** The "Done for today" button, replaced by the streak once the day is completed. */
 export function DayCompletion(): ReactNode {
@@ -39,7 +39,7 @@ export function DayCompletion(): ReactNode {
     notificationTime === null
       ? t('today.nextTips')
       : t('today.nextTipsAt', {
-          time: formatTime(notificationTime, device.uses24HourClock()),
+          time: formatWallTime(notificationTime, device.uses24HourClock()),
         });
 
   return (

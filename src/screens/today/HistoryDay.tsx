@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StatusCard} from '../../components/StatusCard';
 import {TipCard} from '../../components/tips/TipCard';
 import {
   selectInsightsByDate,
@@ -8,7 +9,6 @@ import {
 import {useAppSelector} from '../../store/hooks';
 import {InsightCards} from './InsightCards';
 import {InsightSection} from './InsightSection';
-import {StatusCard} from './StatusCard';
 import {TipCardSkeletons} from './TipCardSkeletons';
 
 interface HistoryDayProps {

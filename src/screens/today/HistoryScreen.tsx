@@ -13,7 +13,7 @@ import {
   selectSeenShare,
 } from '../../store/history/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 import {HistoryCalendar} from './HistoryCalendar';
 import {HistoryDay} from './HistoryDay';
 import {useHistoryMonth} from './useHistoryMonth';
@@ -58,7 +58,7 @@ export function HistoryScreen(): ReactNode {
           action={{label: t('common.retry'), onPress: retryLoad}}
         />
       )}
-      <SectionHeader title={formatDate(selectedDate, 'weekday')} />
+      <SectionHeader title={formatIsoDate(selectedDate, 'weekday')} />
       <HistoryDay date={selectedDate} isLoading={status === 'loading'} />
     </ScrollScreen>
   );

@@ -2,12 +2,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {InsightStatus} from '../../api/models';
 import {Skeleton} from '../../components/Skeleton';
+import {StatusCard} from '../../components/StatusCard';
 import {selectIsOnline} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectTodayInsights} from '../../store/today/selectors';
 import {InsightCards} from './InsightCards';
 import {InsightTeaser} from './InsightTeaser';
-import {StatusCard} from './StatusCard';
 
 interface InsightsByStatusProps {
   status: Exclude<InsightStatus, 'failed'>;

@@ -7,7 +7,7 @@ import {IconButton} from '../../components/IconButton';
 import {selectLocalDate} from '../../store/device/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {spacing} from '../../theme';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 import {getWeekDates, getWeekdayInitial} from './weekDates';
 
 /** The props that react-native-calendars passes to its `customHeader`. `month` is an XDate. */
@@ -36,7 +36,7 @@ export function MonthHeader({month, addMonth}: MonthHeaderProps): ReactNode {
           variant="bodyStrong"
           isCentered
           style={styles.cell}>
-          {formatDate(visibleDate, 'month')}
+          {formatIsoDate(visibleDate, 'month')}
         </AppText>
         <IconButton
           icon="chevron-right"

@@ -8,7 +8,7 @@ import {selectBestStreak} from '../../store/history/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectTodayTips} from '../../store/today/selectors';
 import {spacing} from '../../theme';
-import {formatDate} from '../../utils/dateFormats';
+import {formatIsoDate} from '../../utils/dateFormats';
 import {StreakButton} from './StreakButton';
 import {useDayPeriod} from './useDayPeriod';
 import {WeekStrip} from './WeekStrip';
@@ -30,7 +30,7 @@ export function TodayHeader(): ReactNode {
             color="onHeaderSecondary"
             maxFontSizeMultiplier={1.4}
             style={styles.date}>
-            {formatDate(localDate, 'weekday')}
+            {formatIsoDate(localDate, 'weekday')}
           </AppText>
           {hasHistory && <StreakButton />}
         </View>

@@ -7,8 +7,8 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Skeleton} from '../../components/Skeleton';
 import {SkeletonGroup} from '../../components/SkeletonGroup';
+import {StatusCard} from '../../components/StatusCard';
 import {spacing} from '../../theme';
-import {FileCard} from './FileCard';
 
 const TITLE_WIDTHS = ['60%', '45%', '75%'] as const;
 
@@ -38,9 +38,12 @@ export function ImportUploadView({
           onPress={onCancel}
         />
       }>
-      <FileCard name={fileName} description={description}>
+      <StatusCard
+        icon="file-document-outline"
+        title={fileName}
+        message={description}>
         <ProgressBar label={t('transfer.upload.label')} fraction={fraction} />
-      </FileCard>
+      </StatusCard>
       <SkeletonGroup>
         <Card style={styles.card}>
           {TITLE_WIDTHS.map(width => (

@@ -5,9 +5,9 @@ import type {ImportPreview} from '../../api/generated';
 import {AppText} from '../../components/AppText';
 import {Notice} from '../../components/Notice';
 import {StatisticRow} from '../../components/StatisticRow';
+import {StatusCard} from '../../components/StatusCard';
 import {Touchable} from '../../components/Touchable';
 import {sizes, spacing} from '../../theme';
-import {FileCard} from './FileCard';
 import {sumTipCounts} from './previewBooks';
 import {SkippedEntries} from './SkippedEntries';
 import type {PreviewSelection} from './usePreviewSelection';
@@ -35,9 +35,10 @@ export function PreviewSummary({
 
   return (
     <View style={styles.summary}>
-      <FileCard
-        name={fileName}
-        description={t(`transfer.formats.${preview.format}`)}
+      <StatusCard
+        icon="file-document-outline"
+        title={fileName}
+        message={t(`transfer.formats.${preview.format}`)}
       />
       <StatisticRow
         statistics={listStatistics(preview).map(([label, count]) => ({

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
-import type {IconName} from '../../components/Icon';
-import {IconCircle} from '../../components/IconCircle';
-import {spacing, type Tone} from '../../theme';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import type {IconName} from './Icon';
+import {IconCircle} from './IconCircle';
+import {spacing, type Tone} from '../theme';
 
 interface StatusCardProps {
   icon: IconName;
