@@ -2,7 +2,7 @@ import {coverColors} from '../theme/colors';
 
 const LEADING_ARTICLE_PATTERN = /^(the|an?)\s+/i;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
-const HASH_MULTIPLIER = 31;
+const HASH_MULTIPLIER = 101;
 const HASH_MODULUS = 1_000_003;
 
 export function getCoverColor(title: string): string {
