@@ -26,9 +26,9 @@ export const subscribeToEvents =
     const url = `${services.config.apiUrl.replace(/^http/, 'ws')}/events`;
     let failureCount = 0;
     /** Closes the socket, or cancels the timer that would reconnect it. */
-    let disconnect: Unsubscribe;
+    let closeConnection: Unsubscribe;
 
-    function connect(): void {
+    function openSocket(): void {
       const socket = new WebSocket(url);
       const accessToken = authSession.account?.tokens.accessToken ?? '';
       socket.onopen = () => socket.send(JSON.stringify({accessToken}));
@@ -42,9 +42,12 @@ export const subscribeToEvents =
           authSession.refreshTokens(accessToken).catch(() => undefined);
         }
         failureCount += 1;
-        disconnect = startTimer(connect, computeBackoffDelay(failureCount));
+        closeConnection = startTimer(
+          openSocket,
+          computeBackoffDelay(failureCount),
+        );
       };
-      disconnect = () => {
+      closeConnection = () => {
         socket.onopen = null;
         socket.onmessage = null;
         socket.onclose = null;
@@ -52,6 +55,6 @@ export const subscribeToEvents =
       };
     }
 
-    connect();
-    return () => disconnect();
+    openSocket();
+    return () => closeConnection();
   };
